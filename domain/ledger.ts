@@ -1,0 +1,45 @@
+import type { Period } from './dates';
+import type { Ticket } from './ticket';
+
+/** Tickets in ledger order: by date, then by time of entry. */
+export type Tickets = readonly Ticket[];
+
+/** An edit removes the old ticket and adds the new one. */
+export interface TicketChange {
+  /** The very objects that the ledger holds. */
+  remove: readonly Ticket[];
+  add: readonly Ticket[];
+}
+
+export function inLedgerOrder(a: Ticket, b: Ticket): number {
+  if (a.date !== b.date) return a.date < b.date ? -1 : 1;
+  return a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1);
+}
+
+function firstIndexFrom(tickets: Tickets, date: string): number {
+  let low = 0;
+  let high = tickets.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (tickets[middle].date < date) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+const firstIndexAfter = (tickets: Tickets, period: Period): number =>
+  firstIndexFrom(tickets, `${period}\uffff`);
+
+export const ticketsIn = (tickets: Tickets, period: Period): Tickets =>
+  tickets.slice(firstIndexFrom(tickets, period), firstIndexAfter(tickets, period));
+
+/** Sorts only the days that the change spans, so one save costs the same in any ledger. */
+export function applyChange(tickets: Tickets, { remove, add }: TicketChange): Tickets {
+  const dates = [...new Set([...remove, ...add].map(({ date }) => date))].sort();
+  if (dates.length === 0) return tickets;
+  const start = firstIndexFrom(tickets, dates[0]);
+  const end = firstIndexAfter(tickets, dates[dates.length - 1]);
+  const removed = new Set(remove);
+  const span = tickets.slice(start, end).filter((ticket) => !removed.has(ticket));
+  return tickets.slice(0, start).concat(span.concat(add).sort(inLedgerOrder), tickets.slice(end));
+}

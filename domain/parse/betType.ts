@@ -1,0 +1,22 @@
+import { BET_TYPES, type BetType } from '../betTypes';
+import { VOCABULARY } from '../vocabulary';
+import { parserOfNames } from './text';
+
+const ALIASES: Record<BetType, readonly string[]> = {
+  trifecta: ['三連単', '3連勝単式', '3単'],
+  trio: ['三連複', '3連勝複式', '3複'],
+  exacta: ['二車単', '車単', '2連単', '二連単'],
+  quinella: ['二車複', '車複', '車連', '2連複', '二連複'],
+  wide: ['拡連複', 'Quinella place'],
+  twoFrameExacta: ['二枠単', '枠単', 'Bracket exacta'],
+  twoFrameQ: ['二枠複', '枠複', '枠連', 'Bracket quinella'],
+};
+
+export const betTypeNames = (betType: BetType): string[] => [
+  VOCABULARY.ja.betType[betType],
+  VOCABULARY.en.betType[betType],
+  betType,
+  ...ALIASES[betType],
+];
+
+export const parseBetType = parserOfNames(BET_TYPES, betTypeNames);
