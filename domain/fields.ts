@@ -49,6 +49,11 @@ export const oddsField = filledText
   .transform(parseYen)
   .pipe(payout.min(STAKE_UNIT, problem('oddsTooSmall')));
 
+/** Blank is no budget. */
+export const budgetField = optional(
+  filledText.transform(parseYen).pipe(amount.positive('notABudget').max(MAX_STAKE, 'notABudget')),
+);
+
 export const rebateField = filledText
   .transform(parsePercent)
   .pipe(z.number(problem('notARebate')).max(MAX_REBATE_PCT, problem('notARebate')));

@@ -1,4 +1,7 @@
-import type { Period } from './dates';
+import type { Period, Timestamp } from './dates';
+import type { ImportUsage } from './plan';
+import { DEFAULT_SETTINGS, type Settings } from './settings';
+import { DEFAULT_SITES, type Site } from './sites';
 import type { Ticket } from './ticket';
 
 /** Tickets in ledger order: by date, then by time of entry. */
@@ -10,6 +13,27 @@ export interface TicketChange {
   remove: readonly Ticket[];
   add: readonly Ticket[];
 }
+
+/** Everything in the ledger but its tickets. */
+export interface Profile {
+  sites: readonly Site[];
+  settings: Settings;
+  importUsage: ImportUsage | null;
+  /** Null until a ticket is first recorded, which tells a wiped ledger from an emptied one. */
+  ticketsChangedAt: Timestamp | null;
+}
+
+export interface Ledger extends Profile {
+  tickets: Tickets;
+}
+
+export const EMPTY_LEDGER: Ledger = {
+  tickets: [],
+  sites: DEFAULT_SITES,
+  settings: DEFAULT_SETTINGS,
+  importUsage: null,
+  ticketsChangedAt: null,
+};
 
 export function inLedgerOrder(a: Ticket, b: Ticket): number {
   if (a.date !== b.date) return a.date < b.date ? -1 : 1;
@@ -30,8 +54,22 @@ function firstIndexFrom(tickets: Tickets, date: string): number {
 const firstIndexAfter = (tickets: Tickets, period: Period): number =>
   firstIndexFrom(tickets, `${period}\uffff`);
 
+/** Where the period's tickets start, and where the later ones do. */
+export const spanOf = (tickets: Tickets, period: Period): [start: number, end: number] => [
+  firstIndexFrom(tickets, period),
+  firstIndexAfter(tickets, period),
+];
+
 export const ticketsIn = (tickets: Tickets, period: Period): Tickets =>
-  tickets.slice(firstIndexFrom(tickets, period), firstIndexAfter(tickets, period));
+  tickets.slice(...spanOf(tickets, period));
+
+/** Enough to find a ticket without reading the whole ledger. */
+export type TicketRef = Pick<Ticket, 'id' | 'date'>;
+
+export const refOf = ({ id, date }: TicketRef): TicketRef => ({ id, date });
+
+export const findTicket = (tickets: Tickets, { id, date }: TicketRef): Ticket | undefined =>
+  ticketsIn(tickets, date).find((ticket) => ticket.id === id);
 
 /** Sorts only the days that the change spans, so one save costs the same in any ledger. */
 export function applyChange(tickets: Tickets, { remove, add }: TicketChange): Tickets {

@@ -4,9 +4,7 @@ import { combinationsOf, type Combination } from './lines';
 import { sumOf } from './lists';
 import { STAKE_UNIT, type Yen } from './money';
 import { LARGEST_FIELD, type Finish } from './race';
-import type { Purchase, RaceResult, Settlement } from './ticket';
-
-type Wager = Pick<Purchase, 'betType' | 'fieldSize' | 'lines'>;
+import type { Purchase, RaceResult, Settlement, Wager } from './ticket';
 
 export interface JudgedCombination extends Combination {
   verdict: Verdict;
@@ -43,6 +41,13 @@ export function judgeTicket(ticket: Wager, finish: Finish): JudgedCombination[] 
     verdict: judge(combination.numbers),
   }));
 }
+
+/** Equal for two judgements that hit and refund the same combinations at the same stakes. */
+export const returnsKey = (ticket: Wager, finish: Finish): string =>
+  judgeTicket(ticket, finish)
+    .filter(({ verdict }) => verdict !== 'miss')
+    .map(({ id, stakeYen, verdict }) => [ticket.betType, id, stakeYen, verdict])
+    .join();
 
 /**
  * Settles a ticket that has lines. `totalYen` overwrites the computed payout.

@@ -42,6 +42,9 @@ export interface Purchase {
   stakeYen: Yen;
 }
 
+/** The part of a purchase that is judged. */
+export type Wager = Pick<Purchase, 'betType' | 'fieldSize' | 'lines'>;
+
 /** What came back. */
 export interface Settlement {
   status: Status;

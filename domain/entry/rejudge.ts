@@ -1,0 +1,41 @@
+import { LARGEST_FIELD } from '../race';
+import { needsFieldSizeToJudge, returnsKey, settleByResult } from '../settle';
+import type { TicketEntry } from '../ticket';
+
+/**
+ * Carries a ticket's result over to its edited form. When the edit changes what the result
+ * pays, the entry comes back pending with the old finish attached, for the bettor to confirm.
+ */
+export function rejudge(
+  original: TicketEntry,
+  edited: TicketEntry,
+): { entry: TicketEntry; needsConfirming: boolean } {
+  const { result } = original;
+  if (!result || edited.lines.length === 0 || edited.status !== original.status) {
+    return { entry: edited, needsConfirming: false };
+  }
+
+  const bikes = [...result.places.flat(), ...result.scratched];
+  const paysTheSame =
+    !needsFieldSizeToJudge(edited) &&
+    bikes.every((bike) => bike <= (edited.fieldSize ?? LARGEST_FIELD)) &&
+    returnsKey(edited, result) === returnsKey(original, result);
+  if (paysTheSame) {
+    return {
+      entry: { ...edited, ...settleByResult(edited, result, edited.payoutYen) },
+      needsConfirming: false,
+    };
+  }
+
+  const odds = edited.betType === original.betType ? result.odds : {};
+  return {
+    entry: {
+      ...edited,
+      status: 'pending',
+      payoutYen: null,
+      hit: false,
+      result: { ...result, odds },
+    },
+    needsConfirming: true,
+  };
+}

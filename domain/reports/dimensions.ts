@@ -1,0 +1,85 @@
+import { BET_TYPES } from '../betTypes';
+import type { Period } from '../dates';
+import type { Ledger, Tickets } from '../ledger';
+import { ascending } from '../lists';
+import { ANCHOR_POSITIONS, FIELD_SIZES, GRADES, MEET_DAYS, RACE_CLASSES, SESSIONS } from '../race';
+import type { Ticket } from '../ticket';
+import { TRACK_LENGTHS, VENUE_BY_ID, VENUES } from '../venues';
+import { lossCounter } from './streak';
+
+export type ReportSource = Pick<Ledger, 'tickets' | 'sites'>;
+
+/** A row of a breakdown. Null is "not entered". */
+export type Key = string | number | null;
+
+type KeyReader = (ticket: Ticket) => Key;
+
+export interface Dimension {
+  /** In their natural order. A band's key is its lowest value. */
+  keys: (source: ReportSource) => readonly Key[];
+  /** Makes the reader for one pass over a period's tickets. */
+  reader: (tickets: Tickets, period: Period) => KeyReader;
+  /** Every ticket has a value, so there is no "not entered" row. */
+  alwaysKnown?: boolean;
+  realOnly?: boolean;
+}
+
+export const BANDS = {
+  streak: [0, 1, 3, 6],
+  combinationCount: [1, 2, 4, 7, 13, 25, 61],
+  stakeSize: [100, 500, 1000, 2000, 5000, 10_000],
+} as const;
+
+function bandOf(floors: readonly number[], value: number): number | null {
+  let band = floors.length - 1;
+  while (band >= 0 && floors[band] > value) band--;
+  return band < 0 ? null : floors[band];
+}
+
+const by = (keys: readonly Key[], keyOf: KeyReader): Dimension => ({
+  keys: () => keys,
+  reader: () => keyOf,
+});
+
+const TABLE = {
+  venue: by(
+    VENUES.map(({ id }) => id),
+    (ticket) => ticket.venueId,
+  ),
+  betType: by(BET_TYPES, (ticket) => ticket.betType),
+  trackLength: by(TRACK_LENGTHS, ({ venueId }) => venueId && VENUE_BY_ID[venueId].trackLengthM),
+  session: by(SESSIONS, (ticket) => ticket.session),
+  grade: by(GRADES, (ticket) => ticket.grade),
+  raceClass: by(RACE_CLASSES, (ticket) => ticket.raceClass),
+  fieldSize: by(ascending(FIELD_SIZES), (ticket) => ticket.fieldSize),
+  meetDay: by(MEET_DAYS, (ticket) => ticket.meetDay),
+  site: { keys: ({ sites }) => sites.map(({ id }) => id), reader: () => (ticket) => ticket.siteId },
+  streak: {
+    keys: () => BANDS.streak,
+    reader: (tickets, period) => {
+      const lossesBefore = lossCounter(tickets, period);
+      return (ticket) => bandOf(BANDS.streak, lossesBefore(ticket));
+    },
+    alwaysKnown: true,
+    realOnly: true,
+  },
+  combinationCount: by(BANDS.combinationCount, (ticket) =>
+    bandOf(BANDS.combinationCount, ticket.combinationCount),
+  ),
+  stakeSize: {
+    ...by(BANDS.stakeSize, (ticket) => bandOf(BANDS.stakeSize, ticket.stakeYen)),
+    alwaysKnown: true,
+  },
+  anchorPosition: by(ANCHOR_POSITIONS, (ticket) => ticket.anchorPosition),
+} satisfies Record<string, Dimension>;
+
+export type DimensionId = keyof typeof TABLE;
+
+/** Drives the breakdowns, the matrix, History's filters and the lists behind a row. */
+export const DIMENSIONS: Record<DimensionId, Dimension> = TABLE;
+export const DIMENSION_IDS = Object.keys(TABLE) as DimensionId[];
+
+export function keysOf(id: DimensionId, source: ReportSource): Key[] {
+  const { keys, alwaysKnown } = DIMENSIONS[id];
+  return alwaysKnown ? [...keys(source)] : [...keys(source), null];
+}
