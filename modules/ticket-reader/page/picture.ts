@@ -1,3 +1,5 @@
+import { bitmapOf, type Bitmap } from '../image/bitmap';
+
 /** Null when the file is no image. Loading reads its size, and leaves decoding for drawing. */
 export function loadPicture(url: string): Promise<HTMLImageElement | null> {
   return new Promise((resolve) => {
@@ -6,4 +8,26 @@ export function loadPicture(url: string): Promise<HTMLImageElement | null> {
     picture.onerror = () => resolve(null);
     picture.src = url;
   });
+}
+
+/** The rows of the scaled picture from `top` to `bottom`. */
+export function drawRows(
+  picture: HTMLImageElement,
+  scale: number,
+  top: number,
+  bottom: number,
+): Bitmap {
+  const canvas = document.createElement('canvas');
+  canvas.width = Math.max(1, Math.floor(picture.width * scale));
+  canvas.height = Math.max(1, Math.floor(Math.min(bottom, picture.height * scale) - top));
+  const context = canvas.getContext('2d', { willReadFrequently: true });
+  if (!context) throw new Error('No canvas to draw on');
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(picture, 0, -top, picture.width * scale, picture.height * scale);
+  const bitmap = bitmapOf(context.getImageData(0, 0, canvas.width, canvas.height));
+  // iOS limits the memory of all canvases together, and is slow to collect them.
+  canvas.width = 0;
+  return bitmap;
 }

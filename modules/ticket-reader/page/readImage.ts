@@ -1,11 +1,17 @@
 import { MAX_IMAGE_PIXELS } from '@/domain/scan/scannedRow';
 import type { ImageReading } from '@/services/imageTicketReader';
+import type { Engine } from '../ocr/engine';
+import { parseTickets } from '../parse/parseTickets';
 import { failedReading, type ReadRequest } from '../protocol';
 import { decodeBase64 } from './bytes';
 import { loadPicture } from './picture';
+import { readPicture } from './readPicture';
+import { startTesseract } from './tesseract';
+
+let engine: Engine | undefined;
 
 export async function readImage(
-  { imageBase64 }: ReadRequest,
+  { imageBase64, today }: ReadRequest,
   heartbeat: () => Promise<void>,
 ): Promise<ImageReading> {
   const url = URL.createObjectURL(decodeBase64(imageBase64));
@@ -13,8 +19,9 @@ export async function readImage(
     const picture = await loadPicture(url);
     if (!picture) return failedReading('notAnImage');
     if (picture.width * picture.height > MAX_IMAGE_PIXELS) return failedReading('tooLarge');
-    await heartbeat();
-    return { rows: [], failure: null };
+    engine ??= await startTesseract();
+    const texts = await readPicture(picture, engine, heartbeat);
+    return { rows: parseTickets(texts, today), failure: null };
   } finally {
     URL.revokeObjectURL(url);
   }

@@ -1,0 +1,109 @@
+import { groupBy } from '@/domain/lists';
+import { boxAround, gapX, gapY, heightOf, leftToRight, widthOf, type Box } from '../geometry';
+import { runsOf } from '../lists';
+import { FULL_INK, type Bitmap, type InkMap } from './bitmap';
+import { extractInk } from './ink';
+import { forEachRegion } from './regions';
+import { findSurfaces, NO_SURFACE, type Surface } from './surfaces';
+
+/** Strokes that share a stretch of the line: a digit, a sign, a kanji or one side of it. */
+export interface Glyph extends Box {
+  strokes: Box[];
+}
+
+/** Glyphs that stand close together on one line and one surface. */
+export interface Cell extends Box {
+  glyphs: Glyph[];
+  /** The square or disc that the cell's only glyph stands on. */
+  square: Surface | null;
+}
+
+export interface Sheet {
+  inkMap: InkMap;
+  cells: Cell[];
+}
+
+interface Stroke extends Box {
+  surface: number;
+}
+
+interface Cluster extends Box {
+  strokes: Box[];
+}
+
+const SOLID_INK = 0.4 * FULL_INK;
+const SMALLEST_STROKE_PIXELS = 7;
+/** In heights of the taller neighbour. */
+const WIDEST_GAP = 0.75;
+const BAR_ASPECT = 1.6;
+const THICKEST_BAR = 10;
+const WIDEST_SQUARE_ASPECT = 1.7;
+/** In heights of its digit. */
+const TALLEST_SQUARE = 3.5;
+
+export const isBar = (box: Box): boolean =>
+  widthOf(box) >= BAR_ASPECT * heightOf(box) && heightOf(box) <= THICKEST_BAR;
+
+function findStrokes(inkMap: InkMap, surfaceAt: Int32Array): Stroke[] {
+  const strokes: Stroke[] = [];
+  const isSolid = (pixel: number): boolean => inkMap.ink[pixel] >= SOLID_INK;
+  forEachRegion(inkMap, isSolid, isSolid, ({ pixels, ...box }) => {
+    if (pixels.length < SMALLEST_STROKE_PIXELS) return;
+    let beside = pixels[0];
+    while (surfaceAt[beside] === NO_SURFACE) beside++;
+    strokes.push({ ...box, surface: surfaceAt[beside] });
+  });
+  return strokes;
+}
+
+function belongTogether(a: Box, b: Box): boolean {
+  if (gapY(a, b) < 0) return gapX(a, b) <= WIDEST_GAP * Math.max(heightOf(a), heightOf(b));
+  const areBarsOfOneSign = isBar(a) && isBar(b) && gapX(a, b) < 0;
+  return areBarsOfOneSign && gapY(a, b) < Math.min(widthOf(a), widthOf(b)) * WIDEST_GAP;
+}
+
+function joinNeighbours(clusters: readonly Cluster[]): Cluster[] {
+  const finished: Cluster[] = [];
+  let open: Cluster[] = [];
+  for (const cluster of [...clusters].sort((a, b) => a.top - b.top)) {
+    const parts = [cluster];
+    const stillOpen: Cluster[] = [];
+    for (const other of open) {
+      const isOutOfReach = gapY(other, cluster) > (isBar(other) ? widthOf(other) : 0);
+      (belongTogether(other, cluster) ? parts : isOutOfReach ? finished : stillOpen).push(other);
+    }
+    open = [...stillOpen, { ...boxAround(parts), strokes: parts.flatMap((part) => part.strokes) }];
+  }
+  const joined = [...finished, ...open];
+  return joined.length < clusters.length ? joinNeighbours(joined) : joined;
+}
+
+function glyphsOf(strokes: Box[]): Glyph[] {
+  const overlaps = (a: Box, b: Box): boolean => -gapX(a, b) > Math.min(widthOf(a), widthOf(b)) / 2;
+  return runsOf(strokes.sort(leftToRight), (run, stroke) => overlaps(boxAround(run), stroke)).map(
+    (run) => ({ ...boxAround(run), strokes: run }),
+  );
+}
+
+function cellOf({ strokes, ...box }: Cluster, surface: Surface | undefined): Cell {
+  const glyphs = glyphsOf(strokes);
+  const isOnSquare =
+    surface !== undefined &&
+    glyphs.length === 1 &&
+    widthOf(surface) <= WIDEST_SQUARE_ASPECT * heightOf(surface) &&
+    heightOf(surface) <= TALLEST_SQUARE * heightOf(box);
+  return { ...box, glyphs, square: isOnSquare ? surface : null };
+}
+
+export function findCells(bitmap: Bitmap): Sheet {
+  const surfaceMap = findSurfaces(bitmap);
+  const inkMap = extractInk(bitmap, surfaceMap);
+  const bySurface = groupBy(findStrokes(inkMap, surfaceMap.surfaceAt), ({ surface }) => surface);
+  const cells = [...bySurface].flatMap(([surface, strokes]) =>
+    joinNeighbours(strokes.map((stroke) => ({ ...stroke, strokes: [stroke] }))).map((cluster) =>
+      cellOf(cluster, surfaceMap.surfaces[surface]),
+    ),
+  );
+  // Half a line of text, cut by the edge of the image, would be read as other characters.
+  return { inkMap, cells: cells.filter(({ top, bottom }) => top > 0 && bottom < bitmap.height) };
+}

@@ -1,0 +1,67 @@
+import { heightOf, widthOf } from '../geometry';
+import { contrast, FULL_INK, type Bitmap, type InkMap } from './bitmap';
+import { forEachRegion, type Region } from './regions';
+import { NO_SURFACE, type SurfaceMap } from './surfaces';
+
+const FAINTEST_EDGE = 24;
+const FAINTEST_GLYPH = 48;
+const TALLEST_GLYPH = 130;
+const LONGEST_DASH = 90;
+const THICKEST_RULE = 12;
+
+/** Visits each stretch of a row or column that is on no surface, with the pixels at its ends. */
+function forEachStretch(
+  surfaceAt: Int32Array,
+  { first, step, count }: { first: number; step: number; count: number },
+  visit: (start: number, end: number, before: number, after: number) => void,
+): void {
+  const limit = first + step * count;
+  for (let pixel = first; pixel < limit; pixel += step) {
+    if (surfaceAt[pixel] !== NO_SURFACE) continue;
+    const start = pixel;
+    while (pixel < limit && surfaceAt[pixel] === NO_SURFACE) pixel += step;
+    if (start === first && pixel === limit) return;
+    const before = start === first ? pixel : start - step;
+    visit(start, pixel, before, pixel === limit ? before : pixel);
+  }
+}
+
+/** A glyph has one surface on every side. What lies between two is a border, and gets no ink. */
+function contrastWithGround(bitmap: Bitmap, { surfaceAt, groundAt }: SurfaceMap): Uint8Array {
+  const { width, height, colours } = bitmap;
+  const ink = new Uint8Array(colours.length);
+  for (let y = 0; y < height; y++) {
+    const row = { first: y * width, step: 1, count: width };
+    forEachStretch(surfaceAt, row, (start, end, before, after) => {
+      if (surfaceAt[before] !== surfaceAt[after]) return;
+      for (let i = start; i < end; i++) ink[i] = contrast(colours[i], groundAt[before]);
+    });
+  }
+  for (let x = 0; x < width; x++) {
+    const column = { first: x, step: width, count: height };
+    forEachStretch(surfaceAt, column, (start, end, before, after) => {
+      if (surfaceAt[before] === surfaceAt[after]) return;
+      for (let i = start; i < end; i += width) ink[i] = 0;
+    });
+  }
+  return ink;
+}
+
+const isDecoration = (region: Region): boolean =>
+  heightOf(region) > TALLEST_GLYPH ||
+  (widthOf(region) > LONGEST_DASH && heightOf(region) <= THICKEST_RULE);
+
+/** Repaints every glyph at full strength against its own background, and nothing else. */
+export function extractInk(bitmap: Bitmap, surfaceMap: SurfaceMap): InkMap {
+  const contrasts = contrastWithGround(bitmap, surfaceMap);
+  const ink = new Uint8Array(contrasts.length);
+  const isInked = (pixel: number): boolean => contrasts[pixel] >= FAINTEST_EDGE;
+  forEachRegion(bitmap, isInked, isInked, (region) => {
+    const peak = region.pixels.reduce((most, pixel) => Math.max(most, contrasts[pixel]), 0);
+    if (peak < FAINTEST_GLYPH || isDecoration(region)) return;
+    for (const pixel of region.pixels) {
+      ink[pixel] = (FULL_INK * (contrasts[pixel] - FAINTEST_EDGE)) / (peak - FAINTEST_EDGE);
+    }
+  });
+  return { width: bitmap.width, height: bitmap.height, ink };
+}

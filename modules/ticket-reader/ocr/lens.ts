@@ -1,0 +1,51 @@
+import { heightOf, widthOf, type Box } from '../geometry';
+import { FULL_INK, type InkMap } from '../image/bitmap';
+import type { Engine, Recognition, Strip } from './engine';
+
+/** A way to show text to the engine. It errs differently in each, so their agreement is a check. */
+export interface Framing {
+  /** White space around the text, in heights of the text. */
+  margin: number;
+  stretch: number;
+}
+
+export const FRAMINGS: readonly Framing[] = [
+  { margin: 0.08, stretch: 1 },
+  { margin: 0.05, stretch: 1.2 },
+  { margin: 0.13, stretch: 0.9 },
+];
+
+/** Latin lines leave room for ascenders and descenders, which digits lack. */
+const LATIN_EXTRA_MARGIN = 0.07;
+
+/** The engine, pointed at parts of one image. */
+export interface Lens {
+  inkMap: InkMap;
+  readJapanese(box: Box, framing: Framing): Recognition;
+  readLatin(box: Box, framing: Framing, alphabet: string): Recognition;
+}
+
+function cutStrip({ width, ink }: InkMap, box: Box, { margin, stretch }: Framing): Strip {
+  const padding = Math.round(heightOf(box) * margin);
+  const textWidth = Math.round(widthOf(box) * stretch);
+  const size = { width: textWidth + 4 * padding, height: heightOf(box) + 2 * padding };
+  const greys = new Uint8Array(size.width * size.height).fill(FULL_INK);
+  for (let y = 0; y < heightOf(box); y++) {
+    for (let x = 0; x < textWidth; x++) {
+      const source = (box.top + y) * width + box.left + Math.floor(x / stretch);
+      const blend = (x / stretch) % 1;
+      greys[(y + padding) * size.width + x + 2 * padding] =
+        FULL_INK - ink[source] * (1 - blend) - ink[source + 1] * blend;
+    }
+  }
+  return { ...size, greys };
+}
+
+export const lensOn = (inkMap: InkMap, engine: Engine): Lens => ({
+  inkMap,
+  readJapanese: (box, framing) => engine.readJapanese(cutStrip(inkMap, box, framing)),
+  readLatin(box, { margin, stretch }, alphabet) {
+    const framing = { margin: margin + LATIN_EXTRA_MARGIN, stretch };
+    return engine.readLatin(cutStrip(inkMap, box, framing), alphabet);
+  },
+});

@@ -1,0 +1,87 @@
+import { matchWords, type Span } from './matchWords';
+import type { Kind } from './token';
+import { WORDS } from './words';
+
+/** Stands for a wide gap, which no word or number reaches across. */
+export const BREAK = '\t';
+
+interface Pattern {
+  kind: Kind;
+  regex: RegExp;
+  read(match: string[]): string;
+}
+
+const WEEKDAY = String.raw`(?: ?\( ?[^\d\t]{0,3}\))`;
+const NUMBER = String.raw`\d+(?:[,.] ?\d{3})*(?![,.]?\d)`;
+
+const pattern = (
+  kind: Kind,
+  source: string,
+  read: Pattern['read'] = ([text]) => text,
+): Pattern => ({
+  kind,
+  regex: new RegExp(source, 'g'),
+  read,
+});
+
+const firstGroup = ([, group]: string[]): string => group;
+
+const amountOf = ([, sign = '', digits]: string[]): string => sign + digits.replace(/\./g, ',');
+
+/** Patterns that hold a word, or digits which a word could claim. */
+const BEFORE_WORDS = [
+  pattern(
+    'date',
+    String.raw`(?:20|(?<!\d))([2-9]\d) ?[年/] ?(\d\d?) ?[月/] ?(\d\d?)(?: ?日)?${WEEKDAY}?`,
+    ([, year, month, day]) => `20${year}/${month}/${day}`,
+  ),
+  pattern('date', String.raw`(20\d\d[-.] ?\d\d?[-.] ?\d\d?)${WEEKDAY}?`, firstGroup),
+  pattern(
+    'date',
+    String.raw`(\d\d? ?月 ?\d\d? ?日|\d\d?/\d\d?|\d\d?\.\d\d?(?=${WEEKDAY}))${WEEKDAY}?`,
+    firstGroup,
+  ),
+  pattern(
+    'ignored',
+    String.raw`\d\d?: ?\d\d(?::\d\d)?|[\d,.]+ ?[倍%件枚]|\d ?日目|[FG] ?(?:[1-3P]|I+)|\d{4} ?年(?: ?\d\d? ?月)?`,
+  ),
+  pattern('race', String.raw`(?:第 ?)?(\d\d?) ?(?:R|レ[ー一-]ス)`, firstGroup),
+  pattern('place', String.raw`([1-3]) ?(?:着目?|[車列枠頭]目|番目)`, firstGroup),
+  pattern('count', String.raw`(?:[全計] ?|合計 ?)?(\d+) ?(?:点(?![あ当金])|通り)`, firstGroup),
+];
+
+const AFTER_WORDS = [
+  pattern('fieldSize', '([5-9]) ?車(?:立て?)?', firstGroup),
+  pattern('amount', String.raw`(?:(?<!\d)([+-]))?[¥\\] ?(${NUMBER})`, amountOf),
+  pattern('amount', String.raw`(?:(?<!\d)([+-]))?(${NUMBER}) ?(?:円|PT?|ポイント)`, amountOf),
+  // Bikes are never numbered 0, and money always ends in it.
+  pattern('amount', String.raw`(?:(?<!\d)([+-]))?(${NUMBER})(?<=0)`, amountOf),
+  pattern('ignored', String.raw`\d*0\d+`),
+  pattern('picks', String.raw`[1-9全](?:[ ,.・、=>→-]*[1-9全])*`),
+  pattern('label', String.raw`\bR\b`, () => 'race'),
+  pattern('blank', String.raw`(?<![^\s:])[-ー一][-ー一 ]*(?:円|PT)?(?!\S)`),
+  pattern('unknown', String.raw`[^\s,.:/()[\]【】・>|=-]+`),
+];
+
+/** Splits a line's text into the words and numbers that a ticket is made of. */
+export function scanText(text: string): Span[] {
+  const spans: Span[] = [];
+  let rest = text.replace(/[a-z]/g, (letter) => letter.toUpperCase()).replace(/(?<![A-Z])X/g, '×');
+
+  function claim(span: Span): void {
+    spans.push(span);
+    rest = rest.slice(0, span.start) + BREAK.repeat(span.end - span.start) + rest.slice(span.end);
+  }
+
+  function claimMatches({ kind, regex, read }: Pattern): void {
+    for (const match of rest.matchAll(regex)) {
+      const [start, end] = [match.index, match.index + match[0].trimEnd().length];
+      claim({ kind, value: read(match).replace(/ /g, ''), start, end, isDoubtful: false });
+    }
+  }
+
+  BEFORE_WORDS.forEach(claimMatches);
+  matchWords(rest, WORDS).forEach(claim);
+  AFTER_WORDS.forEach(claimMatches);
+  return spans.sort((a, b) => a.start - b.start);
+}
