@@ -4,6 +4,7 @@ import { ascending, oneTo, permutations, product } from './lists';
 import { MAX_STAKE, STAKE_UNIT, type Yen } from './money';
 import { ALL, parsePicks, type Selection } from './notation';
 import { FIELD_SIZES, type FieldSize } from './race';
+import { remembering } from './parse/remembering';
 
 export const MAX_COMBINATIONS = 720;
 
@@ -38,19 +39,46 @@ export interface LineTotals {
   stakeYen: Yen;
 }
 
-export const combinationId = (betType: BetType, numbers: readonly number[]): string =>
-  (BET_RULES[betType].ordered ? numbers : ascending(numbers)).join('-');
+type Spelling = Pick<Combination, 'id' | 'numbers'>;
 
-/** How often each number, from 1 up, may stand in a combination. Unknown fields allow any field's. */
-export function capacities({ betType, fieldSize }: Bet): number[] {
+// A restore judges a million combinations, and fewer than a thousand different ones exist.
+const SPELLINGS = { ordered: new Map<number, Spelling>(), unordered: new Map<number, Spelling>() };
+
+/** The one object that stands for these numbers, in any order where order does not count. */
+function spellingOf(numbers: readonly number[], ordered: boolean): Spelling {
+  const known = ordered ? SPELLINGS.ordered : SPELLINGS.unordered;
+  let digits = 0;
+  for (let i = 0; i < numbers.length; i++) digits = digits * 10 + numbers[i];
+  let spelling = known.get(digits);
+  if (!spelling) {
+    spelling = ordered
+      ? { id: numbers.join('-'), numbers: [...numbers] }
+      : spellingOf(ascending(numbers), true);
+    known.set(digits, spelling);
+  }
+  return spelling;
+}
+
+export const combinationId = (betType: BetType, numbers: readonly number[]): string =>
+  spellingOf(numbers, BET_RULES[betType].ordered).id;
+
+function capacitiesIn(betType: BetType, sizes: readonly FieldSize[]): number[] {
   const capacity: number[] = [];
-  for (const size of fieldSize ? [fieldSize] : FIELD_SIZES) {
+  for (const size of sizes) {
     bikesByNumber(betType, size).forEach((bikes, i) => {
       capacity[i] = Math.max(capacity[i] ?? 0, bikes.length);
     });
   }
   return capacity;
 }
+
+const capacitiesOf = remembering((betType: BetType) =>
+  remembering((size: FieldSize | null) => capacitiesIn(betType, size ? [size] : FIELD_SIZES)),
+);
+
+/** How often each number, from 1 up, may stand in a combination. Unknown fields allow any field's. */
+export const capacities = ({ betType, fieldSize }: Bet): number[] =>
+  capacitiesOf(betType)(fieldSize).slice();
 
 /** The numbers that 全 stands for. */
 export const everyNumber = (betType: BetType, fieldSize: FieldSize): number[] =>
@@ -66,27 +94,34 @@ function columnOrders<T>(columns: readonly T[], joints: Selection['joints']): T[
   return product(runs.map((run) => permutations(run))).map((order) => order.flat());
 }
 
-function expandSelection({ isBox, columns, joints }: Selection, bet: Bet): number[][] {
+function fits(numbers: readonly number[], capacity: readonly number[]): boolean {
+  for (let i = 1; i < numbers.length; i++) {
+    if (numbers.indexOf(numbers[i]) < i && capacity[numbers[i] - 1] < 2) return false;
+  }
+  return true;
+}
+
+function expandSelection({ isBox, columns, joints }: Selection, bet: Bet): Spelling[] {
   const { size, ordered } = BET_RULES[bet.betType];
   const capacity = capacities(bet);
   const field = bet.fieldSize ? everyNumber(bet.betType, bet.fieldSize) : [];
   const numbers = columns.map((column) => (column === ALL ? field : column));
   const candidates = isBox
     ? permutations(numbers[0], size)
-    : columnOrders(numbers, ordered ? joints : []).flatMap(product);
+    : ordered && joints.includes('=')
+      ? columnOrders(numbers, joints).flatMap(product)
+      : product(numbers);
 
-  const found = new Map<string, number[]>();
+  const found = new Set<Spelling>();
   for (const candidate of candidates) {
-    const repeats = candidate.some((n, i) => candidate.indexOf(n) < i && capacity[n - 1] < 2);
-    if (repeats || candidate.length !== size) continue;
-    const combination = ordered ? candidate : ascending(candidate);
-    found.set(combination.join(''), combination);
+    if (candidate.length === size && fits(candidate, capacity)) {
+      found.add(spellingOf(candidate, ordered));
+    }
   }
-  return [...found.values()];
+  return [...found];
 }
 
-/** The combinations that the picks stand for, or why they stand for none. */
-export function expandPicks(picks: string, bet: Bet): number[][] | LineProblem {
+function expand(picks: string, bet: Bet): readonly Spelling[] | LineProblem {
   const selection = parsePicks(picks);
   if (!selection) return { code: 'unreadablePicks' };
   const { size, byFrame } = BET_RULES[bet.betType];
@@ -103,12 +138,27 @@ export function expandPicks(picks: string, bet: Bet): number[][] | LineProblem {
 export const isProblem = <T extends object>(value: T | LineProblem): value is LineProblem =>
   'code' in value;
 
+const expansionsFor = remembering((betType: BetType) =>
+  remembering((fieldSize: FieldSize | null) =>
+    remembering((picks: string) => expand(picks, { betType, fieldSize })),
+  ),
+);
+
+const expansionOf = (picks: string, bet: Bet): readonly Spelling[] | LineProblem =>
+  expansionsFor(bet.betType)(bet.fieldSize)(picks);
+
+/** The combinations that the picks stand for, or why they stand for none. */
+export function expandPicks(picks: string, bet: Bet): number[][] | LineProblem {
+  const expanded = expansionOf(picks, bet);
+  return isProblem(expanded) ? expanded : expanded.map(({ numbers }) => [...numbers]);
+}
+
 /** The lines' count and stake, or the first thing wrong with them. */
 export function totalLines(lines: readonly Line[], bet: Bet): LineTotals | LineProblem {
   let combinationCount = 0;
   let stakeYen = 0;
   for (const line of lines) {
-    const expanded = expandPicks(line.picks, bet);
+    const expanded = expansionOf(line.picks, bet);
     if (isProblem(expanded)) return expanded;
     combinationCount += expanded.length;
     stakeYen += expanded.length * line.stakeYen;
@@ -123,9 +173,8 @@ export function totalLines(lines: readonly Line[], bet: Bet): LineTotals | LineP
 export function combinationsOf(lines: readonly Line[], bet: Bet): Combination[] {
   const byId = new Map<string, Combination>();
   for (const { picks, stakeYen } of lines) {
-    const expanded = expandPicks(picks, bet);
-    for (const numbers of isProblem(expanded) ? [] : expanded) {
-      const id = combinationId(bet.betType, numbers);
+    const expanded = expansionOf(picks, bet);
+    for (const { id, numbers } of isProblem(expanded) ? [] : expanded) {
       byId.set(id, { id, numbers, stakeYen: stakeYen + (byId.get(id)?.stakeYen ?? 0) });
     }
   }

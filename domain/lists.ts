@@ -1,4 +1,8 @@
-export const oneTo = (last: number): number[] => Array.from({ length: last }, (_, i) => i + 1);
+export function oneTo(last: number): number[] {
+  const numbers: number[] = [];
+  for (let number = 1; number <= last; number++) numbers.push(number);
+  return numbers;
+}
 
 export const ascending = (numbers: Iterable<number>): number[] =>
   [...numbers].sort((a, b) => a - b);
@@ -22,17 +26,40 @@ export function groupBy<T, K>(items: readonly T[], keyOf: (item: T) => K): Map<K
 
 /** Every way to take one item from each list. */
 export function product<T>(lists: readonly (readonly T[])[]): T[][] {
-  return lists.reduce<T[][]>(
-    (rows, list) => rows.flatMap((row) => list.map((item) => [...row, item])),
-    [[]],
-  );
+  const rows: T[][] = [];
+  const row: T[] = [];
+  const fill = (place: number): void => {
+    if (place === lists.length) {
+      rows.push(row.slice());
+      return;
+    }
+    for (const item of lists[place]) {
+      row[place] = item;
+      fill(place + 1);
+    }
+  };
+  fill(0);
+  return rows;
 }
 
 /** Every order of `length` of the items, or of all of them when there are fewer. */
 export function permutations<T>(items: readonly T[], length: number = items.length): T[][] {
-  if (length === 0 || items.length === 0) return [[]];
-  return items.flatMap((item, i) => {
-    const others = items.filter((_, j) => j !== i);
-    return permutations(others, length - 1).map((rest) => [item, ...rest]);
-  });
+  const orders: T[][] = [];
+  const order: T[] = [];
+  const taken = items.map(() => false);
+  const fill = (place: number): void => {
+    if (place === length || place === items.length) {
+      orders.push(order.slice());
+      return;
+    }
+    for (let i = 0; i < items.length; i++) {
+      if (taken[i]) continue;
+      order[place] = items[i];
+      taken[i] = true;
+      fill(place + 1);
+      taken[i] = false;
+    }
+  };
+  fill(0);
+  return orders;
 }
