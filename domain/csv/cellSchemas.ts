@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { IsoDate } from '../dates';
+import type { IsoDate, Timestamp } from '../dates';
 import { memoField, payoutField, rebateField, siteNameField, stakeField } from '../fields';
 import { parseBetType } from '../parse/betType';
 import { parseDateInOrder, type DateOrder } from '../parse/date';
@@ -20,6 +20,7 @@ import { parseDividends, parsePlaces, parseScratched } from './resultCells';
 import { parseIsAir, parseSource } from './words';
 
 const MAX_ID_LENGTH = 64;
+const TIME_WITH_ZONE = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(?:\.\d{3})?(?:Z|[+-]\d\d:\d\d)$/;
 
 function parsedBy<T>(parse: (text: string) => T | null, problem: CsvProblem): z.ZodType<T, string> {
   return z.transform((text: string, context) => parse(text) ?? fail(context, problem));
@@ -36,9 +37,12 @@ const dateCell = (order: DateOrder | null): z.ZodType<IsoDate, string> =>
     return 'date' in parsed ? parsed.date : fail(context, parsed.problem);
   });
 
-const timeCell = z.iso
-  .datetime('notATime' satisfies CsvProblem)
-  .transform((text) => Date.parse(text));
+function parseTime(text: string): Timestamp | null {
+  const time = TIME_WITH_ZONE.test(text) ? Date.parse(text.replace(' ', 'T')) : NaN;
+  return Number.isNaN(time) ? null : time;
+}
+
+const timeCell = parsedBy(parseTime, 'notATime');
 
 const SCHEMAS = {
   venueId: parsedBy(parseVenueId, 'unknownVenue'),
@@ -62,9 +66,7 @@ const SCHEMAS = {
   isAir: parsedBy(parseIsAir, 'notAirOrReal'),
   memo: memoField,
   source: parsedBy(parseSource, 'unknownSource'),
-  id: z
-    .string()
-    .refine((id) => id !== '' && id.length <= MAX_ID_LENGTH, 'notAnId' satisfies CsvProblem),
+  id: parsedBy((id) => (id !== '' && id.length <= MAX_ID_LENGTH ? id : null), 'notAnId'),
   createdAt: timeCell,
   updatedAt: timeCell,
   enteredAt: timeCell,

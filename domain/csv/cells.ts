@@ -1,11 +1,12 @@
 import type { z } from 'zod';
 import type { DateOrder } from '../parse/date';
 import { parseOutcome } from '../parse/details';
+import { remembering } from '../parse/remembering';
+import type { Outcome } from '../ticket';
 import { cellSchemas, type Cells } from './cellSchemas';
 import { COLUMNS, FIELDS, type Field } from './columns';
 import type { CsvError, CsvProblem, Refusal } from './errors';
 import { errorAt, textOf, type Layout } from './layout';
-import { remembering } from './remembering';
 import type { Row } from './rows';
 import { unprotectText } from './textCell';
 
@@ -17,11 +18,14 @@ interface Checked {
   problem: CsvProblem | null;
 }
 
-const REQUIRED: readonly Field[] = ['date', 'stakeYen'];
+const IF_EMPTY: Partial<Record<Field, CsvProblem>> = { date: 'noDate', stakeYen: 'required' };
 const FREE_TEXT: readonly Field[] = ['memo', 'site', 'id'];
 const DIFFERENT_IN_EACH_ROW: readonly Field[] = ['id', 'createdAt', 'updatedAt', 'enteredAt'];
+const OUTCOMES_WITHOUT_AMOUNT: readonly Outcome[] = ['miss', 'refunded', 'pending'];
 
 const EMPTY_CELLS = Object.fromEntries(FIELDS.map((field) => [field, null]));
+
+const WAY_OF_BUYING = /box|ＢＯＸ|ボックス|ﾎﾞｯｸｽ|マルチ|裏表|折り?返し/i;
 
 // Excel's accounting format shows 0 as `¥ -`.
 const NOTHING = /^(?:[¥￥\\]?\s*[-－‐–—―−ー]+|なし|無し|不明|n\/?a|null|none)?$/i;
@@ -39,18 +43,26 @@ function cellChecker(
   const empty: Checked = {
     field,
     value: null,
-    problem: REQUIRED.includes(field) ? 'required' : null,
+    problem: IF_EMPTY[field] ?? null,
   };
   return (text) => {
     if (isVerbatim ? text.trim() === '' : saysNothing(text)) return empty;
-    const outcomeInsteadOfAmount = field === 'payoutYen' && parseOutcome(text);
-    if (outcomeInsteadOfAmount) {
-      return { field: 'outcome', value: outcomeInsteadOfAmount, problem: null };
+    const outcome = field === 'payoutYen' && parseOutcome(text);
+    if (outcome && OUTCOMES_WITHOUT_AMOUNT.includes(outcome)) {
+      return { field: 'outcome', value: outcome, problem: null };
     }
     const parsed = schema.safeParse(isVerbatim ? unprotectText(text.trim()) : text.trim());
     if (parsed.success) return { field, value: parsed.data, problem: null };
     return isStrict ? { ...empty, problem: parsed.error.issues[0].message as CsvProblem } : empty;
   };
+}
+
+/** Another cell may say how the picks were bought, and then `1-3-5` is no single. */
+function withWayOfBuying(cells: Cells, row: Row): Cells {
+  if (cells.picks === null || WAY_OF_BUYING.test(cells.picks)) return cells;
+  const others = row.cells.filter((cell) => cell.trim() !== cells.memo);
+  const way = WAY_OF_BUYING.exec(others.join())?.[0];
+  return way ? { ...cells, picks: `${cells.picks} ${way}` } : cells;
 }
 
 /** Checks each cell of the rows below a header by itself. */
@@ -71,6 +83,7 @@ export function cellReader(layout: Layout, order: DateOrder | null): CellReader 
       if (problem) errors.push(errorAt(row, layout, field, problem));
       else cells[field] ??= value;
     }
-    return errors.length > 0 ? { errors } : (cells as Cells);
+    if (errors.length > 0) return { errors };
+    return layout.isExport ? (cells as Cells) : withWayOfBuying(cells as Cells, row);
   };
 }

@@ -5,7 +5,7 @@ import type { DateProblem } from '../parse/date';
 type FileProblem =
   | 'fileTooLarge'
   | 'tooManyRows'
-  | 'notText'
+  | 'cutOff'
   | 'noTickets'
   | 'noHeader'
   | 'noDateColumn'
@@ -16,6 +16,7 @@ type FileProblem =
   | 'tooManyCells';
 
 type CellProblem =
+  | 'noDate'
   | 'unknownVenue'
   | 'notARaceNo'
   | 'unknownBetType'

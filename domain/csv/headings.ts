@@ -1,6 +1,16 @@
 import { parserOfNames } from '../parse/text';
 import { COLUMNS, FIELDS, type Field } from './columns';
 
+export interface Headings {
+  /** Rincho's own export, as opposed to a bettor's own sheet. */
+  isExport: boolean;
+  /** For each field that is read, where its most certain names stand. */
+  positions: Partial<Record<Field, readonly number[]>>;
+}
+
+const MAX_COLUMNS = 256;
+const ONLY_IN_EXPORTS: readonly (Field | null)[] = ['id', 'enteredAt'];
+
 /** Names apart by spaces. Matching ignores case, width and spacing. */
 type Names = Partial<Record<Field, string>>;
 
@@ -43,15 +53,13 @@ const NOTE_THAT_CHANGES_MEANING =
 
 const namesIn = (names: Names, field: Field): string[] => names[field]?.split(/\s+/) ?? [];
 
-const BY_CERTAINTY = [
-  parserOfNames(FIELDS, (field) => [
-    COLUMNS[field].ja,
-    COLUMNS[field].en,
-    ...(COLUMNS[field].unreadable ? [field] : []),
-    ...namesIn(USUAL_NAMES, field),
-  ]),
-  parserOfNames(FIELDS, (field) => namesIn(VAGUE_NAMES, field)),
-];
+const namesInExport = (field: Field): string[] => [COLUMNS[field].ja, COLUMNS[field].en];
+
+const byExportName = parserOfNames(FIELDS, namesInExport);
+const byUsualName = parserOfNames(FIELDS, (field) =>
+  COLUMNS[field].unreadable ? [field, ...namesInExport(field), ...namesIn(USUAL_NAMES, field)] : [],
+);
+const byVagueName = parserOfNames(FIELDS, (field) => namesIn(VAGUE_NAMES, field));
 
 const withoutNotes = (heading: string): string =>
   heading
@@ -59,16 +67,17 @@ const withoutNotes = (heading: string): string =>
     .trim()
     .replace(NOTE, (note) => (NOTE_THAT_CHANGES_MEANING.test(note) ? note : ''));
 
-/** For each field that the cells name, the positions of its most certain names. */
-export function fieldsNamedIn(cells: readonly string[]): Map<Field, number[]> {
-  const names = cells.map(withoutNotes);
-  const found = new Map<Field, number[]>();
-  for (const fieldNamed of BY_CERTAINTY) {
-    const taken = new Set(found.keys());
+export function readHeadings(cells: readonly string[]): Headings {
+  const names = cells.slice(0, MAX_COLUMNS).map(withoutNotes);
+  const isExport = names.some((name) => ONLY_IN_EXPORTS.includes(byExportName(name)));
+  const byCertainty = [...(isExport ? [byExportName] : []), byUsualName, byVagueName];
+  const positions: Headings['positions'] = {};
+  for (const fieldNamed of byCertainty) {
+    const taken = { ...positions };
     names.forEach((name, position) => {
       const field = fieldNamed(name);
-      if (field && !taken.has(field)) found.set(field, [...(found.get(field) ?? []), position]);
+      if (field && !taken[field]) positions[field] = [...(positions[field] ?? []), position];
     });
   }
-  return found;
+  return { isExport, positions };
 }

@@ -1,20 +1,15 @@
 import { z } from 'zod';
-import { COLUMNS, type Field } from './columns';
+import { COLUMNS, FIELDS, type Field } from './columns';
 import { csvError, type CsvError, type CsvProblem, type Refusal } from './errors';
-import { fieldsNamedIn } from './headings';
-import type { Row } from './rows';
+import { readHeadings, type Headings } from './headings';
+import { isFilled, type Row } from './rows';
 
 /** What a header says about the rows below it. */
-export interface Layout {
+export interface Layout extends Headings {
   headings: readonly string[];
-  /** Rincho's own export, as opposed to a bettor's own sheet. */
-  isExport: boolean;
-  /** The fields that are read, from left to right. */
+  /** From left to right. */
   fields: readonly Field[];
-  positions: Partial<Record<Field, readonly number[]>>;
 }
-
-const MAX_COLUMNS = 256;
 
 const column = (problem: CsvProblem): z.ZodType => z.array(z.number(), problem);
 
@@ -24,15 +19,17 @@ const headerSchema = z.object({
   payoutYen: column('noPayoutColumn'),
 });
 
-const namedIn = ({ cells }: Row): Map<Field, number[]> =>
-  fieldsNamedIn(cells.slice(0, MAX_COLUMNS));
+/** -1 for a field that has no column. */
+export const positionOf = ({ positions }: Headings, field: Field): number =>
+  positions[field]?.[0] ?? -1;
 
-export const countNamedFields = (row: Row): number => namedIn(row).size;
+export const countNamedFields = ({ cells }: Row): number =>
+  Object.keys(readHeadings(cells).positions).length;
 
 /** Empty for a header. */
 export function missingColumns(row: Row): CsvError[] {
-  const issues = headerSchema.safeParse(Object.fromEntries(namedIn(row))).error?.issues ?? [];
-  const names = row.cells.filter((cell) => cell !== '').join(', ');
+  const issues = headerSchema.safeParse(readHeadings(row.cells).positions).error?.issues ?? [];
+  const names = row.cells.filter(isFilled).join(', ');
   return issues.map(({ message }) => csvError(message as CsvProblem, row.number, '', names));
 }
 
@@ -41,23 +38,17 @@ export const isHeader = (row: Row): boolean => missingColumns(row).length === 0;
 const mayRepeat = (field: Field): boolean =>
   field === 'memo' || COLUMNS[field].unreadable === 'leftOut';
 
-export function layoutOf(header: Row): Layout | Refusal {
-  const named = namedIn(header);
-  const isExport = named.has('id');
-  const columns = [...named]
-    .filter(([field]) => isExport || COLUMNS[field].unreadable)
-    .sort(([, a], [, b]) => a[0] - b[0]);
-  const errors = columns
-    .filter(([field, positions]) => positions.length > 1 && !mayRepeat(field))
-    .map(([, positions]) => positions.map((position) => header.cells[position]))
-    .map((names) => csvError('duplicateColumn', header.number, names[1], names.join(', ')));
-  if (errors.length > 0) return { errors };
-  return {
-    headings: header.cells,
-    isExport,
-    fields: columns.map(([field]) => field),
-    positions: Object.fromEntries(columns),
-  };
+export function layoutOf({ number, cells }: Row): Layout | Refusal {
+  const found = readHeadings(cells);
+  const fields = FIELDS.filter((field) => found.positions[field]).sort(
+    (a, b) => positionOf(found, a) - positionOf(found, b),
+  );
+  const errors = fields
+    .filter((field) => !mayRepeat(field))
+    .map((field) => (found.positions[field] ?? []).map((position) => cells[position]))
+    .filter((names) => names.length > 1)
+    .map((names) => csvError('duplicateColumn', number, names[1], names.join(', ')));
+  return errors.length > 0 ? { errors } : { ...found, headings: cells, fields };
 }
 
 export const joinTexts = (texts: readonly (string | null | undefined)[]): string =>
@@ -74,6 +65,6 @@ export function textOf({ cells }: Row, layout: Layout, field: Field): string {
 }
 
 export function errorAt(row: Row, layout: Layout, field: Field, problem: CsvProblem): CsvError {
-  const heading = layout.headings[layout.positions[field]?.[0] ?? -1];
+  const heading = layout.headings[positionOf(layout, field)];
   return csvError(problem, row.number, heading, textOf(row, layout, field));
 }

@@ -2,6 +2,7 @@ import { stakeField } from '../fields';
 import { isProblem, spreadStake, totalLines, type Bet, type Line } from '../lines';
 import { STAKE_UNIT, type Yen } from '../money';
 import { formatPicks, parsePicks } from '../notation';
+import { remembering } from '../parse/remembering';
 import type { Purchase } from '../ticket';
 import type { CsvProblem } from './errors';
 
@@ -24,14 +25,21 @@ export const splitPriced = (text: string, separator: RegExp = LIST_SEPARATOR): s
     .filter((item) => item.trim() !== '')
     .map((item) => item.split('@'));
 
+const tidyPicks = remembering((text: string) => {
+  const selection = parsePicks(text);
+  return selection && formatPicks(selection);
+});
+
+const readStake = remembering((text: string) => stakeField.safeParse(text).data ?? null);
+
 function readItems(items: readonly string[][], bet: Bet, stakeYen: Yen): Picks | CsvProblem {
   const isPriced = items.some((item) => item.length > 1);
   const lines: Line[] = [];
   for (const [text, ...prices] of items) {
-    const selection = parsePicks(text);
-    const each = isPriced ? stakeField.safeParse(prices.join('@')).data : STAKE_UNIT;
-    if (!selection || !each) return 'unreadablePicks';
-    lines.push({ picks: formatPicks(selection), stakeYen: each });
+    const picks = tidyPicks(text);
+    const each = isPriced ? readStake(prices.join('@')) : STAKE_UNIT;
+    if (!picks || !each) return 'unreadablePicks';
+    lines.push({ picks, stakeYen: each });
   }
   if (lines.length === 0) return 'unreadablePicks';
 

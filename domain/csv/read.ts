@@ -1,3 +1,4 @@
+import type { Stamps } from '../edits';
 import type { Job } from '../job';
 import type { DateOrder } from '../parse/date';
 import { cellReader } from './cells';
@@ -6,7 +7,7 @@ import { csvError, type CsvError, type Refusal } from './errors';
 import { errorAt, isHeader, layoutOf, type Layout } from './layout';
 import { hasShiftedCells, holdsNoBet, isLabelledTotal, isSumOf } from './rowKinds';
 import type { Row } from './rows';
-import { sheetBuilder, type Sheet, type Stamps } from './sheet';
+import { sheetBuilder, type Sheet } from './sheet';
 import { during } from './steps';
 import { readTable } from './table';
 

@@ -5,18 +5,23 @@ import { parseYen } from '../parse/amount';
 import { parseDate } from '../parse/date';
 import { saysNothing } from './cells';
 import { FIELDS, type Field } from './columns';
-import { textOf, type Layout } from './layout';
+import { positionOf, textOf, type Layout } from './layout';
 import { isFilled, type Row } from './rows';
 
-const TOTAL_LABEL =
+const SUMMARY_WORD =
   /[合小総累集]\s*計|(?:^|[\s\d日週月年間期度【])計[\s:：】]*$|平均|回収率|的中率|収支$|\b(?:(?:sub)?totals?|sum|average)\b/i;
+const TOTAL_ALONE =
+  /^[\s【]*(?:(?:[\d０-９]*[年月]\s*)?(?:[合小総累日週]\s*)?計|(?:sub|daily |grand )?total)[\s:：】]*$/i;
 const THOUSANDS = /^[¥￥\\]?[1-9]\d{0,2}$/;
 const LAST_THREE_DIGITS = /^\d{3}(?:\.0+)?円?$/;
 
 const AMOUNTS = ['stakeYen', 'payoutYen'] as const;
 const PARTS_OF_A_BET: readonly Field[] = ['venueId', 'raceNo', 'betType', 'picks'];
 
-const positionOf = (layout: Layout, field: Field): number => layout.positions[field]?.[0] ?? -1;
+const namesABet = (row: Row, layout: Layout): boolean =>
+  PARTS_OF_A_BET.map((field) => textOf(row, layout, field)).some(
+    (text) => !saysNothing(text) && !TOTAL_ALONE.test(text),
+  );
 
 /** A comma in an amount or a memo, typed without quotation marks, moves every later cell. */
 export function hasShiftedCells({ cells }: Row, layout: Layout): boolean {
@@ -28,25 +33,34 @@ export function hasShiftedCells({ cells }: Row, layout: Layout): boolean {
   return surplus.length > 0 || Number(parseYen(payout)) < STAKE_UNIT;
 }
 
+const hasHeading = ({ headings }: Layout, position: number): boolean =>
+  isFilled(headings[position] ?? '');
+
+const isBeside = (layout: Layout, position: number): boolean =>
+  position > positionOf(layout, 'stakeYen') && !hasHeading(layout, position);
+
 /**
- * A label counts where it heads the row's own amounts. In a dated row's memo, or in a summary
- * that stands beside the table, it does not.
+ * A row with a date or a bet is a total only where the bare word heads its amounts.
+ * In its memo, or in a summary that stands beside the table, the word proves nothing.
  */
 export function isLabelledTotal(row: Row, layout: Layout): boolean {
   if (textOf(row, layout, 'id') !== '') return false;
-  return row.cells.some((cell, position) => {
-    if (!TOTAL_LABEL.test(cell)) return false;
-    if (position === positionOf(layout, 'date')) return true;
-    const isBeforeStake = position < positionOf(layout, 'stakeYen');
-    const isInTable = isFilled(layout.headings[position] ?? '');
-    const isMemo = layout.positions.memo?.includes(position);
-    if (!saysNothing(textOf(row, layout, 'date'))) return isBeforeStake && isInTable && !isMemo;
-    return isMemo ? !namesABet(row, layout) : isBeforeStake || isInTable;
-  });
+  const date = textOf(row, layout, 'date');
+  if (SUMMARY_WORD.test(date)) return true;
+  if (saysNothing(date) && !namesABet(row, layout)) {
+    return row.cells.some(
+      (cell, position) => SUMMARY_WORD.test(cell) && !isBeside(layout, position),
+    );
+  }
+  return row.cells
+    .slice(0, positionOf(layout, 'stakeYen'))
+    .some(
+      (cell, position) =>
+        TOTAL_ALONE.test(cell) &&
+        hasHeading(layout, position) &&
+        !layout.positions.memo?.includes(position),
+    );
 }
-
-const namesABet = (row: Row, layout: Layout): boolean =>
-  PARTS_OF_A_BET.some((field) => !saysNothing(textOf(row, layout, field)));
 
 /** A row of sums without a label, known by its amounts. */
 export const isSumOf = (tickets: Tickets, row: Row, layout: Layout): boolean =>

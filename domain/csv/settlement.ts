@@ -1,11 +1,14 @@
 import type { Timestamp } from '../dates';
-import { combinationId } from '../lines';
+import type { FinishedRace } from '../judge';
+import { combinationId, type Line } from '../lines';
+import type { Yen } from '../money';
 import { LARGEST_FIELD } from '../race';
 import { needsFieldSizeToJudge, settleAsRefund, settleByResult, settleByTotal } from '../settle';
-import type { Purchase, Settlement } from '../ticket';
+import type { Settlement } from '../ticket';
 import type { Cells } from './cellSchemas';
 import type { Field } from './columns';
 import type { CsvProblem } from './errors';
+import type { LossCheck } from './lossCheck';
 
 /** A problem of a row, and the cell to correct. */
 export interface Fault {
@@ -13,10 +16,16 @@ export interface Fault {
   problem: CsvProblem;
 }
 
+interface Context {
+  isExport: boolean;
+  now: Timestamp;
+  isLoss: LossCheck;
+}
+
 /** The payout decides. The outcome only marks a refund, or a loss whose payout was left empty. */
 function settleByAmount(
   { outcome, payoutYen, stakeYen }: Cells,
-  isExport: boolean,
+  { isExport }: Context,
 ): Settlement | Fault {
   if (outcome === 'refunded') {
     if (payoutYen === null || payoutYen === stakeYen) return settleAsRefund(stakeYen);
@@ -26,42 +35,48 @@ function settleByAmount(
   return settleByTotal(payoutYen ?? (outcome === 'miss' ? 0 : null));
 }
 
-function settleByFinish(cells: Cells, purchase: Purchase, now: Timestamp): Settlement | Fault {
-  const { places } = cells;
-  const { betType, fieldSize, lines } = purchase;
-  const scratched = cells.scratched ?? [];
+function finishFault({ places, scratched, fieldSize }: FinishedRace): Fault | null {
+  const isOutsideField = (bike: number): boolean => bike > fieldSize;
+  if (places.some((tied) => tied.some(isOutsideField)))
+    return { field: 'places', problem: 'noSuchBike' };
+  if (scratched.some(isOutsideField)) return { field: 'scratched', problem: 'noSuchBike' };
+  const finished = scratched.some((bike) => places.flat().includes(bike));
+  return finished ? { field: 'scratched', problem: 'scratchedBikeFinished' } : null;
+}
+
+function settleByFinish(
+  cells: Cells,
+  lines: readonly Line[],
+  { now, isLoss }: Context,
+): Settlement | Fault {
+  const { places, betType, fieldSize, stakeYen, payoutYen } = cells;
   if (!places) return { field: 'places', problem: 'resultWithoutFinish' };
   if (!betType || lines.length === 0) return { field: 'places', problem: 'resultWithoutPicks' };
-  if (needsFieldSizeToJudge(purchase)) {
+  const wager = { betType, fieldSize, lines, stakeYen };
+  if (needsFieldSizeToJudge(wager))
     return { field: 'fieldSize', problem: 'resultWithoutFieldSize' };
-  }
-  if (scratched.some((bike) => places.flat().includes(bike))) {
-    return { field: 'scratched', problem: 'scratchedBikeFinished' };
-  }
-  // A result from the app may have been entered on another ticket of the race, with a larger field.
-  if (cells.enteredAt === null) {
-    const isOutsideField = (bike: number): boolean => bike > (fieldSize ?? LARGEST_FIELD);
-    if (places.flat().some(isOutsideField)) return { field: 'places', problem: 'noSuchBike' };
-    if (scratched.some(isOutsideField)) return { field: 'scratched', problem: 'noSuchBike' };
-  }
+  const scratched = cells.scratched ?? [];
+  const race = { places, scratched, fieldSize: fieldSize ?? LARGEST_FIELD };
+  const fault = finishFault(race);
+  if (fault) return fault;
 
-  const paid = (cells.odds ?? []).map(
-    ({ numbers, yen }) => [combinationId(betType, numbers), yen] as const,
-  );
-  const odds = Object.fromEntries(paid);
+  const odds: Record<string, Yen> = {};
+  for (const { numbers, yen } of cells.odds ?? []) odds[combinationId(betType, numbers)] = yen;
   const result = { places, scratched, odds, enteredAt: cells.enteredAt ?? now };
-  const settlement = settleByResult(purchase, result, cells.payoutYen);
+  if (payoutYen === 0 && !cells.odds && isLoss(wager, race)) return { ...settleByTotal(0), result };
+
+  const settlement = settleByResult(wager, result, payoutYen);
   if (!settlement) return { field: 'payoutYen', problem: 'hitWithoutPayout' };
-  const paysAMiss = paid.some(([id]) => !settlement.result?.odds[id]);
+  const paysAMiss = Object.keys(odds).some((id) => !settlement.result?.odds[id]);
   return paysAMiss ? { field: 'odds', problem: 'oddsWithoutHit' } : settlement;
 }
 
 /** A result is judged again, so an edited row never claims a hit that its picks did not make. */
 export function settlementOf(
   cells: Cells,
-  purchase: Purchase,
-  { isExport, now }: { isExport: boolean; now: Timestamp },
+  lines: readonly Line[],
+  context: Context,
 ): Settlement | Fault {
   const hasResult = cells.places || cells.scratched || cells.odds;
-  return hasResult ? settleByFinish(cells, purchase, now) : settleByAmount(cells, isExport);
+  return hasResult ? settleByFinish(cells, lines, context) : settleByAmount(cells, context);
 }

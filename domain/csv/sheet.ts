@@ -1,18 +1,14 @@
-import type { Timestamp } from '../dates';
+import type { Stamps } from '../edits';
 import { memoField } from '../fields';
+import { remembering } from '../parse/remembering';
 import { siteKey } from '../sites';
-import type { Purchase, Ticket } from '../ticket';
+import type { Ticket } from '../ticket';
 import type { Cells } from './cellSchemas';
 import type { CsvProblem } from './errors';
 import { joinTexts } from './layout';
+import { lossCheck } from './lossCheck';
 import { readPicks, type Picks } from './picksCell';
-import { remembering } from './remembering';
 import { settlementOf, type Fault } from './settlement';
-
-export interface Stamps {
-  now: Timestamp;
-  newId: () => string;
-}
 
 export interface SheetSite {
   name: string;
@@ -47,25 +43,6 @@ function picksOf({ picks, betType, fieldSize, stakeYen }: Cells): Picks | CsvPro
   return betType ? readPicks(picks, { betType, fieldSize }, stakeYen) : 'picksWithoutBetType';
 }
 
-const purchaseOf = (cells: Cells, picks: Picks | null, siteId: string | null): Purchase => ({
-  date: cells.date,
-  venueId: cells.venueId,
-  raceNo: cells.raceNo,
-  session: cells.session,
-  grade: cells.grade,
-  raceClass: cells.raceClass,
-  fieldSize: cells.fieldSize,
-  meetDay: cells.meetDay,
-  betType: cells.betType,
-  anchorPosition: cells.anchorPosition,
-  siteId,
-  isAir: cells.isAir ?? false,
-  memo: picks ? (cells.memo ?? '') : joinTexts([cells.memo, cells.picks]),
-  lines: (picks ?? NO_PICKS).lines,
-  combinationCount: (picks ?? NO_PICKS).combinationCount,
-  stakeYen: cells.stakeYen,
-});
-
 export function sheetBuilder({ now, newId }: Stamps, rowCount: number): SheetBuilder {
   const sheet: Sheet = {
     tickets: [],
@@ -77,6 +54,7 @@ export function sheetBuilder({ now, newId }: Stamps, rowCount: number): SheetBui
   };
   const fileIds = new Set<string>();
   const keyOfSite = remembering(siteKey);
+  const isLoss = lossCheck();
 
   function addSite({ site: name, rebatePct }: Cells): Fault | null {
     if (name === null) return null;
@@ -92,23 +70,44 @@ export function sheetBuilder({ now, newId }: Stamps, rowCount: number): SheetBui
     const picks = picksOf(cells);
     const isInMemo = typeof picks === 'string';
     if (isInMemo && isExport) return { field: 'picks', problem: picks };
-    const purchase = purchaseOf(
-      cells,
-      isInMemo ? null : picks,
-      cells.site && keyOfSite(cells.site),
-    );
-    if (isInMemo && !memoField.safeParse(purchase.memo).success) {
+    const { lines, combinationCount } = isInMemo ? NO_PICKS : picks;
+    const memo = isInMemo ? joinTexts([cells.memo, cells.picks]) : (cells.memo ?? '');
+    if (isInMemo && !memoField.safeParse(memo).success) {
       return { field: 'picks', problem: 'picksTooLongForMemo' };
     }
-    const settlement = settlementOf(cells, purchase, { isExport, now });
+    const settlement = settlementOf(cells, lines, { isExport, now, isLoss });
     if ('problem' in settlement) return settlement;
 
     const id = cells.id ?? newId();
     // A millisecond apart, so that the ledger keeps a day's rows in the file's order.
     const createdAt = cells.createdAt ?? now - rowCount + sheet.tickets.length;
-    const updatedAt = cells.updatedAt ?? createdAt;
-    const source = cells.source ?? 'manual';
-    sheet.tickets.push({ ...purchase, ...settlement, id, source, createdAt, updatedAt });
+    // Spelled out, because spreading makes a ticket several times as slow to build.
+    sheet.tickets.push({
+      id,
+      source: cells.source ?? 'manual',
+      createdAt,
+      updatedAt: cells.updatedAt ?? createdAt,
+      date: cells.date,
+      venueId: cells.venueId,
+      raceNo: cells.raceNo,
+      session: cells.session,
+      grade: cells.grade,
+      raceClass: cells.raceClass,
+      fieldSize: cells.fieldSize,
+      meetDay: cells.meetDay,
+      betType: cells.betType,
+      anchorPosition: cells.anchorPosition,
+      siteId: cells.site && keyOfSite(cells.site),
+      isAir: cells.isAir ?? false,
+      memo,
+      lines,
+      combinationCount,
+      stakeYen: cells.stakeYen,
+      status: settlement.status,
+      payoutYen: settlement.payoutYen,
+      hit: settlement.hit,
+      result: settlement.result,
+    });
     (cells.id === null ? sheet.newIds : fileIds).add(id);
     if (isInMemo) sheet.picksInMemoCount++;
     if (!isExport && cells.payoutYen === null && cells.outcome === null) {

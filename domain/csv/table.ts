@@ -1,6 +1,7 @@
 import Encoding from 'encoding-japanese';
 import type { Job } from '../job';
 import { csvError, type CsvProblem, type Refusal } from './errors';
+import { readHeadings } from './headings';
 import { countNamedFields, isHeader, missingColumns } from './layout';
 import { MAX_CSV_BYTES, MAX_CSV_ROWS } from './limits';
 import { batchesOf, isFilled, type Row } from './rows';
@@ -16,7 +17,6 @@ const FEWEST_NAMES_OF_A_HEADER = 2;
 
 // Excel obeys a first line of `sep=;` and does not show it.
 const PREAMBLE = /^\ufeff?(?:sep=.(?:\r\n?|\n))?/i;
-const WORKBOOK_OR_PICTURE = /^[^]{0,512}\0/;
 
 const refuse = (problem: CsvProblem, row?: number): Refusal => ({
   errors: [csvError(problem, row)],
@@ -37,6 +37,12 @@ function findHeader(text: string): { header: Row; delimiter: string } | Refusal 
   return likeliest ? { errors: missingColumns(likeliest) } : refuse('noHeader');
 }
 
+/** An export that ends inside a row, whose payout may have lost its last digits. */
+const isCutOff = (text: string, header: Row, last: Row): boolean =>
+  isFilled(text.slice(-1)) &&
+  last.cells.length < header.cells.length &&
+  readHeadings(header.cells).isExport;
+
 /** The header and the filled rows below it. A file past a limit is refused before any is checked. */
 export function* readTable(bytes: Uint8Array): Job<Table | Refusal> {
   if (bytes.length > MAX_CSV_BYTES) return refuse('fileTooLarge');
@@ -45,7 +51,6 @@ export function* readTable(bytes: Uint8Array): Job<Table | Refusal> {
   const decoded = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
   const text = decoded.replace(PREAMBLE, '');
   if (!isFilled(text)) return refuse('noTickets');
-  if (WORKBOOK_OR_PICTURE.test(text)) return refuse('notText');
   yield 0;
 
   const found = findHeader(text);
@@ -58,5 +63,6 @@ export function* readTable(bytes: Uint8Array): Job<Table | Refusal> {
     if (rows.length > MAX_CSV_ROWS) return refuse('tooManyRows');
     yield batch.share;
   }
-  return { header, rows };
+  const last = rows.at(-1) ?? header;
+  return isCutOff(text, header, last) ? refuse('cutOff', last.number) : { header, rows };
 }

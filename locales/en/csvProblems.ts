@@ -5,9 +5,10 @@ export const csvProblems: Record<Exclude<CsvProblem, FieldProblem>, string> = {
   fileTooLarge: 'The file is over the limit of 50 MB. Split it and merge the parts one by one.',
   tooManyRows:
     'The file is over the limit of 200,000 rows. Split it and merge the parts one by one.',
-  notText: 'This is not a CSV file. If it is a workbook, save it from Excel as “CSV UTF-8” first.',
+  cutOff: 'The file ends in the middle of this row. Copy or export it again.',
   noTickets: 'The file holds no tickets. It needs at least one bet below its header.',
-  noHeader: 'No header was found. Put a row with Date, Stake and Payout above your bets.',
+  noHeader:
+    'No header was found. Put a row with Date, Stake and Payout above your bets, and save the sheet as “CSV UTF-8”. Excel workbooks (.xlsx) cannot be read.',
   noDateColumn: 'The header has no date column. Name that column “Date”.',
   noStakeColumn: 'The header has no stake column. Name the column of yen spent “Stake”.',
   noPayoutColumn: 'The header has no payout column. Name the column of yen paid back “Payout”.',
@@ -16,6 +17,8 @@ export const csvProblems: Record<Exclude<CsvProblem, FieldProblem>, string> = {
     'A quotation mark (") in this row is not closed where its cell ends. Close or remove it.',
   tooManyCells:
     'This row is split into more cells than it should have. Put text with a comma in quotation marks, as in "1,200".',
+  noDate:
+    'Each bet needs its own date, also where it is the same as the row above. If this row is a total, write “Total” here.',
   notADate: 'This is not a date, or there is no such day. Write it like 2026-01-05.',
   ambiguousDate:
     'The year, month and day cannot be told apart. Put the full year first, like 2026-01-05.',

@@ -4,10 +4,10 @@ import type { FieldProblem } from '@/domain/fields';
 export const csvProblems: Record<Exclude<CsvProblem, FieldProblem>, string> = {
   fileTooLarge: 'ファイルが上限の50MBを超えています。いくつかに分けて、順に読み込んでください。',
   tooManyRows: '行数が上限の200,000行を超えています。いくつかに分けて、順に読み込んでください。',
-  notText: 'CSVファイルではありません。Excelのブックは「CSV UTF-8」形式で保存し直してください。',
+  cutOff: 'ファイルがこの行の途中で切れています。もう一度コピーするか、書き出し直してください。',
   noTickets: '車券の記録がないファイルです。見出しの下に1件以上の記録が必要です。',
   noHeader:
-    '見出しの行が見つかりません。記録の上に「日付」「購入金額」「払戻金額」の行を入れてください。',
+    '見出しの行が見つかりません。記録の上に「日付」「購入金額」「払戻金額」の行を入れ、「CSV UTF-8」形式で保存してください。Excelブック（.xlsx）のままでは読み込めません。',
   noDateColumn: '日付の列が見つかりません。その列の見出しを「日付」にしてください。',
   noStakeColumn: '購入金額の列が見つかりません。円単位の列の見出しを「購入金額」にしてください。',
   noPayoutColumn: '払戻金額の列が見つかりません。円単位の列の見出しを「払戻金額」にしてください。',
@@ -16,6 +16,8 @@ export const csvProblems: Record<Exclude<CsvProblem, FieldProblem>, string> = {
   brokenQuotes: 'この行の引用符（"）がセルの終わりで閉じられていません。閉じるか削除してください。',
   tooManyCells:
     'この行はセルが余分に分かれています。カンマを含む金額やメモは "1,200" のように引用符で囲んでください。',
+  noDate:
+    '上の行と同じ日でも、各行に日付が必要です。合計の行なら、ここに「合計」と入力してください。',
   notADate: '日付として読めないか、存在しない日です。2026/1/5 のように入力してください。',
   ambiguousDate: '年・月・日の順番を判別できません。2026/1/5 のように4桁の年から入力してください。',
   dateWithoutYear:
