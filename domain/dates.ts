@@ -31,6 +31,9 @@ export const shiftDate = (date: IsoDate, days: number): IsoDate =>
 export const shiftMonth = (month: IsoMonth, months: number): IsoMonth =>
   monthOf(localDate(addMonths(parseISO(month), months)));
 
+export const monthsOf = (year: Period): IsoMonth[] =>
+  Array.from({ length: 12 }, (_, months) => shiftMonth(`${year}-01`, months));
+
 /** The month's weeks from Sunday, with null for the days of its neighbours. */
 export function weeksOf(month: IsoMonth): (IsoDate | null)[][] {
   const start = parseISO(month);

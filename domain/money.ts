@@ -4,6 +4,8 @@ export type Yen = number;
 /** A percentage in tenths: 1116 is 111.6%. */
 export type Permille = number;
 
+export const BREAK_EVEN: Permille = 1000;
+
 export const STAKE_UNIT: Yen = 100;
 export const MAX_STAKE: Yen = 100_000_000;
 export const MAX_PAYOUT: Yen = 10_000_000_000;

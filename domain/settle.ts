@@ -42,6 +42,11 @@ export function judgeTicket(ticket: Wager, finish: Finish): JudgedCombination[] 
   }));
 }
 
+export const withVerdict = (
+  judged: readonly JudgedCombination[],
+  verdict: Verdict,
+): JudgedCombination[] => judged.filter((combination) => combination.verdict === verdict);
+
 /** Equal for two judgements that hit and refund the same combinations at the same stakes. */
 export const returnsKey = (ticket: Wager, finish: Finish): string =>
   judgeTicket(ticket, finish)
@@ -59,8 +64,8 @@ export function settleByResult(
   totalYen: Yen | null = null,
 ): Settlement | null {
   const judged = judgeTicket(ticket, result);
-  const hits = judged.filter(({ verdict }) => verdict === 'hit');
-  const refunds = judged.filter(({ verdict }) => verdict === 'refund');
+  const hits = withVerdict(judged, 'hit');
+  const refunds = withVerdict(judged, 'refund');
   const paid = hits.filter(({ id }) => id in result.odds);
   if (totalYen === null && paid.length < hits.length) return null;
 

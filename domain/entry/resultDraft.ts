@@ -44,27 +44,30 @@ export function ticketsSettledWith(ticket: Ticket, ledger: Tickets): Ticket[] {
   return [ticket, ...others.filter((other) => other.status === 'pending' || sharesResult(other))];
 }
 
+export function withFieldSize(draft: ResultDraft, fieldSize: FieldSize | null): ResultDraft {
+  const inField = (bikes: readonly number[]): number[] =>
+    bikes.filter((bike) => !fieldSize || bike <= fieldSize);
+  return {
+    ...draft,
+    fieldSize,
+    podium: draft.podium.map(inField),
+    scratched: inField(draft.scratched),
+  };
+}
+
 /** Starts from whatever the race's tickets already know. */
 export function startResultDraft(tickets: Tickets): ResultDraft {
   const known = knownResult(tickets);
   const fieldSize = tickets.find((ticket) => ticket.fieldSize)?.fieldSize ?? null;
-  const inField = (bikes: readonly number[]): number[] =>
-    bikes.filter((bike) => !fieldSize || bike <= fieldSize);
   const podium = known ? podiumOf(known.places) : EMPTY_PODIUM;
   const odds = tickets.flatMap((ticket) =>
     Object.entries(ticket.result?.odds ?? {}).map(
       ([id, yen]) => [oddsKey(ticket, id), String(yen)] as const,
     ),
   );
-  return {
-    podium: podium.map(inField),
-    endsShort: mayEndShort(podium),
-    scratched: inField(known?.scratched ?? []),
-    isVoid: false,
-    fieldSize,
-    odds: Object.fromEntries(odds),
-    methods: {},
-  };
+  const scratched = known?.scratched ?? [];
+  const draft = { podium, endsShort: mayEndShort(podium), scratched, isVoid: false, fieldSize };
+  return withFieldSize({ ...draft, odds: Object.fromEntries(odds), methods: {} }, fieldSize);
 }
 
 export function finishOf({ podium, endsShort, scratched }: ResultDraft): Finish | null {

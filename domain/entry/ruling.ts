@@ -9,6 +9,7 @@ import {
   settleAsRefund,
   settleByResult,
   settleByTotal,
+  withVerdict,
   type JudgedCombination,
 } from '../settle';
 import type { Odds, Settlement, Ticket } from '../ticket';
@@ -20,6 +21,8 @@ export interface Ruling {
   ticket: Ticket;
   method: Method;
   judged: readonly JudgedCombination[];
+  /** The hits whose odds are asked for here, since no ticket before this one has them. */
+  asks: readonly string[];
   /** Null while the ticket is undecided, or something below stands in the way. */
   settled: Ticket | null;
   /** By `oddsKey` for the odds of a hit, and under `total` or `fieldSize` otherwise. */
@@ -62,7 +65,7 @@ function readOdds(
 ): { odds: Odds; problems: Ruling['problems'] } {
   const odds: Record<string, number> = {};
   const problems: Record<string, string> = {};
-  for (const { id } of judged.filter(({ verdict }) => verdict === 'hit')) {
+  for (const { id } of withVerdict(judged, 'hit')) {
     const key = oddsKey(ticket, id);
     const text = draft.odds[key] ?? '';
     const read = oddsField.safeParse(text);
@@ -72,10 +75,10 @@ function readOdds(
   return { odds, problems };
 }
 
-export function ruleOn(ticket: Ticket, draft: ResultDraft, now: Timestamp): Ruling {
+function ruleOn(ticket: Ticket, draft: ResultDraft, now: Timestamp): Ruling {
   const finish = finishOf(draft);
   const method = draft.methods[ticket.id] ?? standingMethod(ticket, finish);
-  const undecided: Ruling = { ticket, method, judged: [], settled: null, problems: {} };
+  const undecided: Ruling = { ticket, method, judged: [], asks: [], settled: null, problems: {} };
   const decided = (settlement: Settlement): Ruling => ({
     ...undecided,
     settled: { ...ticket, ...settlement },
@@ -109,3 +112,19 @@ export function ruleOn(ticket: Ticket, draft: ResultDraft, now: Timestamp): Ruli
 
 export const hasProblems = ({ problems }: Pick<Ruling, 'problems'>): boolean =>
   Object.keys(problems).length > 0;
+
+export function ruleOnRace(
+  tickets: readonly Ticket[],
+  draft: ResultDraft,
+  now: Timestamp,
+): Ruling[] {
+  const asked = new Set<string>();
+  return tickets.map((ticket) => {
+    const ruling = ruleOn(ticket, draft, now);
+    const asks = withVerdict(ruling.judged, 'hit')
+      .map(({ id }) => id)
+      .filter((id) => !asked.has(oddsKey(ticket, id)));
+    asks.forEach((id) => asked.add(oddsKey(ticket, id)));
+    return { ...ruling, asks };
+  });
+}

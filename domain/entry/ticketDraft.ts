@@ -97,7 +97,7 @@ export function meetsOn(tickets: Tickets, date: IsoDate): Map<string, Meet> {
   return meets;
 }
 
-type Place = Pick<Purchase, 'date' | 'venueId'>;
+export type Place = Pick<Purchase, 'date' | 'venueId'>;
 
 /**
  * Moves a draft to another day or venue. A known meet brings its own details. Those that came

@@ -6,6 +6,7 @@ import { ANCHOR_POSITIONS, FIELD_SIZES, GRADES, MEET_DAYS, RACE_CLASSES, SESSION
 import type { Ticket } from '../ticket';
 import { TRACK_LENGTHS, VENUE_BY_ID, VENUES } from '../venues';
 import { lossCounter } from './streak';
+import type { Scope } from './totals';
 
 export type ReportSource = Pick<Ledger, 'tickets' | 'sites'>;
 
@@ -83,3 +84,9 @@ export function keysOf(id: DimensionId, source: ReportSource): Key[] {
   const { keys, alwaysKnown } = DIMENSIONS[id];
   return alwaysKnown ? [...keys(source)] : [...keys(source), null];
 }
+
+/** Streaks are about real money, so a report on them counts real tickets in either view. */
+export const scopeFor = (ids: readonly DimensionId[], { period, isAir }: Scope): Scope => ({
+  period,
+  isAir: isAir && !ids.some((id) => DIMENSIONS[id].realOnly),
+});

@@ -1,5 +1,5 @@
 import { monthOf, shiftMonth, type IsoDate, type Period } from '../dates';
-import { spanOf, type Tickets } from '../ledger';
+import type { Tickets } from '../ledger';
 import type { Yen } from '../money';
 import { profit, totalsBy, type Scope, type Totals } from './totals';
 
@@ -37,19 +37,4 @@ export function monthlyProfit(days: DailyTotals): ProfitPoint[] {
     last.profitYen += profit(totals);
   });
   return months;
-}
-
-/** The months or years that have tickets, latest first. */
-export function periodsWithTickets(
-  tickets: Tickets,
-  periodOf: (date: IsoDate) => Period,
-): Period[] {
-  const periods: Period[] = [];
-  let end = tickets.length;
-  while (end > 0) {
-    const period = periodOf(tickets[end - 1].date);
-    periods.push(period);
-    [end] = spanOf(tickets, period);
-  }
-  return periods;
 }

@@ -80,6 +80,9 @@ export const spending = (totals: Totals): Yen => totals.stakeYen + totals.pendin
 
 export const profit = (totals: Totals): Yen => totals.payoutYen - totals.stakeYen;
 
+export const decidedProfit = (totals: Totals): Yen | null =>
+  totals.decidedCount === 0 ? null : profit(totals);
+
 export const returnRate = (totals: Totals): Permille | null =>
   rateOf(totals.payoutYen, totals.stakeYen);
 

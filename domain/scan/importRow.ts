@@ -1,4 +1,10 @@
-import { blankDraft, ticketDraftSchema, totalWager, type TicketDraft } from '../entry/ticketDraft';
+import {
+  blankDraft,
+  draftOf,
+  ticketDraftSchema,
+  totalWager,
+  type TicketDraft,
+} from '../entry/ticketDraft';
 import { isProblem, spreadStake, type Line } from '../lines';
 import { STAKE_UNIT } from '../money';
 import type { TicketEntry } from '../ticket';
@@ -70,3 +76,12 @@ export function importRowOf(row: ScannedRow, image: number): ImportRow {
   );
   return { image, draft, entry: checked.data ?? null, readLines, flagged, ticked: null };
 }
+
+/** The row once the bettor has confirmed or corrected it. */
+export const confirmedRow = (row: ImportRow, entry: TicketEntry): ImportRow => ({
+  ...row,
+  draft: draftOf(entry),
+  entry,
+  readLines: [],
+  flagged: [],
+});
