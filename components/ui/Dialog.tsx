@@ -1,0 +1,86 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLORS, LAYOUT, RADII } from '@/constants/theme';
+import { useWording } from '@/hooks/useWording';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** Buttons that stay in view. A dialog that has them is not closed by a stray tap outside. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** Shown for as long as it is rendered. */
+export function Dialog({ title, onClose, actions, children }: Props): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const { t } = useWording();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => !actions}
+          onResponderRelease={onClose}
+        />
+        <View
+          style={[
+            styles.dialog,
+            { marginTop: top + LAYOUT.gutter, marginBottom: bottom + LAYOUT.gutter },
+          ]}
+        >
+          <Row spread style={styles.heading}>
+            <AppText role="heading" size="title" bold>
+              {title}
+            </AppText>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroll}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {actions && (
+            <Row wrap style={styles.content}>
+              {actions}
+            </Row>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 12,
+    backgroundColor: COLORS.scrim,
+  },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: LAYOUT.maxWidth - 2 * LAYOUT.gutter,
+    borderWidth: 1,
+    borderColor: COLORS.outline,
+    borderRadius: RADII.dialog,
+    backgroundColor: COLORS.dialog,
+  },
+  heading: { padding: 6, paddingLeft: LAYOUT.cardPadding },
+  scroll: { flexGrow: 0 },
+  content: { padding: LAYOUT.cardPadding, paddingTop: 0, gap: LAYOUT.gap },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { FONTS, TEXT_SIZES } from '@/constants/theme';
+import { maskYen } from '@/utils/maskYen';
+import { TextField, type TextFieldProps } from './TextField';
+
+const LONGEST_TEXT = 20;
+const LONGEST_LARGE_TEXT = 8;
+
+interface Props extends TextFieldProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  large?: boolean;
+}
+
+export function YenField({ value, onChangeText, large, ...props }: Props): ReactElement {
+  const text = maskYen(value);
+  const isLarge = large && text.length <= LONGEST_LARGE_TEXT;
+  return (
+    <TextField
+      labelPlace="beside"
+      inputMode="numeric"
+      maxLength={LONGEST_TEXT}
+      selectTextOnFocus
+      value={text}
+      onChangeText={(typed) => onChangeText(maskYen(typed))}
+      style={[styles.amount, text === '' ? styles.blank : [styles.filled, isLarge && styles.large]]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { textAlign: 'right', paddingVertical: 0 },
+  blank: { fontSize: TEXT_SIZES.body.fontSize },
+  filled: { fontFamily: FONTS.bold },
+  large: { fontSize: TEXT_SIZES.figure.fontSize },
+});

@@ -1,0 +1,43 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useConfirm } from './useConfirm';
+import { useWording } from './useWording';
+
+interface LeaveGuard {
+  /** Lets the screen go without a question, once its work is kept. */
+  release(): void;
+  /** Releases it and goes back. Only the first call does anything. */
+  leave(): void;
+}
+
+/** Asks before a changed form is left, whether by its arrow, a swipe or Android's back button. */
+export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const { t } = useWording();
+  const isReleased = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const mayLeave =
+      isReleased.current ||
+      (await confirm({
+        title: t('leave.title'),
+        message: t('leave.message'),
+        confirmLabel: t('leave.discard'),
+        cancelLabel: t('leave.stay'),
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+
+  const release = (): void => {
+    isReleased.current = true;
+  };
+  return {
+    release,
+    leave() {
+      if (isReleased.current) return;
+      release();
+      navigation.goBack();
+    },
+  };
+}

@@ -1,0 +1,30 @@
+export const problems = {
+  field: {
+    required: '入力してください。',
+    notAnAmount: '金額は 1500 のように、0以上の整数で入力してください。',
+    notAStake: '購入金額は100円以上、100円単位で入力してください。',
+    stakeTooLarge: '購入金額は1億円までです。',
+    payoutTooLarge: '払戻金額は100億円までです。',
+    oddsTooSmall: '100円あたりの払戻金を入力してください。5.4倍なら 540 です。',
+    notARebate: '還元率は0〜20%、小数第2位までで入力してください。',
+    memoTooLong: 'メモは500文字までです。',
+    siteNameTooLong: 'サイト名は40文字までです。',
+  },
+  form: {
+    notABudget: '予算は1円から1億円までです。予算をなくすには空欄にします。',
+    siteNameTaken: '同じ名前のサイトがあります。',
+    siteNameRemoved: '削除したサイトの名前です。この名前で追加すると、そのサイトが戻ります。',
+    unreadablePicks: '買い目を読み取れません。1-23-2345 や 1357BOX のように入力してください。',
+    unfinishedLine: '選びかけの行があります。番号をそろえるか、その行を削除してください。',
+    needsFieldSize: '「全」の点数は車立てで変わります。車立てを選んでください。',
+    noCombinations: 'この買い目では組み合わせができません。別々の番号を選んでください。',
+    wrongColumnCount: 'この券種の買い目は{{size}}つに区切ります。',
+    noSuchBike: '{{highest}}車立てに{{number}}番車はありません。',
+    noSuchFrame: 'このレースに{{number}}枠はありません。',
+    tooManyCombinations: '1件の車券は{{limit}}点までです。',
+    linesOverStakeLimit: '購入金額の合計は1億円までです。',
+    frameNeedsFieldSize: '枠の車券を判定するには、車立てを選んでください。',
+    doesNotFitField:
+      'この車券の買い目や車立てが、レースと合いません。車券を編集するか、着順を使わずに確定してください。',
+  },
+};

@@ -1,0 +1,131 @@
+export const reviewing = {
+  history: {
+    anyVenue: 'すべての競輪場',
+    anyBetType: 'すべての券種',
+    emptyTitle: '車券がありません',
+    emptyHint: '下の＋から記録すると、ここに日ごとに並びます。',
+    filteredHint: '期間や条件、実戦とエアを切り替えてみてください。',
+    deleted: '車券を削除しました',
+    deletedMany: '車券を{{n}}件削除しました',
+    undo: '元に戻す',
+  },
+  calendar: {
+    add: '{{day}}の車券を記録',
+    emptyDay: 'この日の車券はありません。',
+  },
+  analysis: {
+    page: {
+      overview: '概要',
+      venues: '競輪場',
+      betTypes: '券種',
+      conditions: '条件',
+      habits: 'クセ',
+      matrix: 'クロス',
+      rebates: '還元',
+    },
+    cumulative: '累計収支',
+    monthly: '月別収支',
+    venuesOf: '競輪場別・{{year}}年',
+    emptyTitle: '集計する車券がありません',
+    emptyHint: '下の＋から車券を記録すると、収支のグラフと回収率がここに出ます。',
+    emptyAirHint: '買わずに予想だけを「エア」で記録すると、実戦とは別にここで集計します。',
+    noChartTitle: '確定した車券がまだありません',
+    noChartHint: 'ホームで結果を入力すると、収支のグラフが出ます。',
+    emptyPeriod: 'この期間の車券はありません。期間を変えてみてください。',
+    emptyRowHint: 'この条件に合う車券はありません。戻って期間や条件を変えてみてください。',
+    column: {
+      count: '件数',
+      returnRate: '回収率',
+      profit: '収支',
+    },
+    sort: {
+      unsorted: '{{column}}で並べ替える',
+      descending: '{{column}}の大きい順',
+      ascending: '{{column}}の小さい順',
+    },
+    fewMark: '※',
+    fewNote: '※ 確定した車券が{{n}}件未満のため、参考値です。',
+    averageStake: '平均購入 {{amount}}',
+    withoutRebate: '還元なし {{rate}}',
+    firstCondition: '1つめの条件',
+    secondCondition: '2つめの条件',
+    columnsShown: '{{total}}列のうち {{from}}〜{{to}}列目',
+  },
+  report: {
+    venue: {
+      title: '競輪場別・過去の年',
+      teaser: '過去の年や全期間の、競輪場ごとの回収率',
+      method: '競輪場ごとの払戻÷購入です。結果待ちは件数にだけ数えます。',
+    },
+    betType: {
+      title: '券種別',
+      method: '券種ごとの払戻÷購入です。返還は、購入金額が戻ったものとして数えます。',
+    },
+    trackLength: {
+      title: 'バンク周長別',
+      teaser: '333m・400m・500m の得意不得意',
+      method: '車券の競輪場のバンク周長で分けています。',
+    },
+    session: {
+      title: '時間帯別',
+      teaser: 'モーニングからミッドナイトまでの回収率',
+      method: '車券に記録した時間帯で分けています。',
+    },
+    grade: {
+      title: 'グレード別',
+      teaser: 'GP・G1 から F2 までの回収率',
+      method: '車券の「詳細」のグレードで分けています。',
+    },
+    raceClass: {
+      title: '級班別',
+      teaser: 'S級・A級・チャレンジ・ガールズの回収率',
+      method: '車券の「詳細」の級班で分けています。',
+    },
+    fieldSize: {
+      title: '車立て別',
+      teaser: '7車立てと9車立ての違い',
+      method: '車券に記録した車立てで分けています。',
+    },
+    meetDay: {
+      title: '開催日目別',
+      teaser: '初日から最終日までの回収率',
+      method: '車券の「詳細」の開催日目で分けています。',
+    },
+    site: {
+      title: '購入サイト別',
+      teaser: 'サイトごとの収支と回収率',
+      method: '購入サイトで分けています。ポイント還元は含みません。',
+    },
+    streak: {
+      title: '連敗のあと',
+      teaser: '負けが続いたあとの回収率と購入金額',
+      method:
+        '直前に続いた負け（ガミを含む）の数で分けています。常に実戦の車券だけが対象で、結果待ちと返還は連敗に数えません。',
+    },
+    combinationCount: {
+      title: '点数別',
+      teaser: '絞ったときと広げたときの回収率',
+      method: '車券1件の点数で分けています。買い目のない車券は「未入力」です。',
+    },
+    stakeSize: {
+      title: '購入金額別',
+      teaser: '少額のときと高額のときの回収率',
+      method: '車券1件の購入金額で分けています。',
+    },
+    anchorPosition: {
+      title: '軸の位置別',
+      teaser: '先頭・番手・3番手・単騎を軸にした回収率',
+      method: '車券の「詳細」の軸の位置で分けています。',
+    },
+    matrix: {
+      title: 'クロス分析',
+      teaser: '競輪場×券種など、2つの条件を重ねた回収率',
+      method: '2つの条件の両方に合う車券の、回収率と件数です。緑は100%超、赤は100%未満です。',
+    },
+    rebates: {
+      title: '実質回収率',
+      teaser: '各サイトのポイント還元を含めた回収率',
+      method: '（払戻＋購入×還元率）÷購入です。いま設定している還元率で計算します。',
+    },
+  },
+};
