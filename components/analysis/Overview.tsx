@@ -1,0 +1,51 @@
+import { useMemo, type ReactElement } from 'react';
+import { CumulativeChart } from '@/components/charts/CumulativeChart';
+import { MonthlyChart } from '@/components/charts/MonthlyChart';
+import { TotalsCard } from '@/components/history/TotalsCard';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ALL_TIME } from '@/domain/dates';
+import type { Tickets } from '@/domain/ledger';
+import { cumulativeProfit, dailyTotals, monthlyProfit } from '@/domain/reports/timeline';
+import { ticketCount, totalsOf } from '@/domain/reports/totals';
+import { useWording } from '@/hooks/useWording';
+import { hitStats } from './hitStats';
+
+/** The all-time summary and its two charts. */
+export function Overview({ tickets, isAir }: { tickets: Tickets; isAir: boolean }): ReactElement {
+  const wording = useWording();
+  const { t } = wording;
+  const { totals, points, months } = useMemo(() => {
+    const scope = { period: ALL_TIME, isAir };
+    const days = dailyTotals(tickets, scope);
+    return {
+      totals: totalsOf(tickets, scope),
+      points: cumulativeProfit(days),
+      months: monthlyProfit(days),
+    };
+  }, [tickets, isAir]);
+  return (
+    <>
+      {points.length === 0 ? (
+        <EmptyState
+          icon="analytics-outline"
+          title={t('analysis.noChartTitle')}
+          hint={t('analysis.noChartHint')}
+        />
+      ) : (
+        <>
+          <CumulativeChart points={points} />
+          <MonthlyChart months={months} />
+        </>
+      )}
+      <TotalsCard
+        title={
+          t('common.allTime') +
+          t('common.separator') +
+          t('unit.tickets', { n: ticketCount(totals) })
+        }
+        totals={totals}
+        moreStats={hitStats(totals, wording)}
+      />
+    </>
+  );
+}
