@@ -12,7 +12,13 @@ import {
   type FieldSize,
   type Finish,
 } from '@/domain/race';
-import { judgeTicket, settleAsRefund, settleByResult, settleByTotal } from '@/domain/settle';
+import {
+  judgeTicket,
+  settleAsRefund,
+  settleByResult,
+  settleByTotal,
+  withVerdict,
+} from '@/domain/settle';
 import { DEFAULT_SITES, type Site } from '@/domain/sites';
 import type { Purchase, Settlement, Ticket } from '@/domain/ticket';
 import { VENUES } from '@/domain/venues';
@@ -109,7 +115,7 @@ function drawSettlement(
     const multiple = random.chance(0.25) ? 0.5 + random.next() * 5 : 0;
     return settleByTotal(Math.round((purchase.stakeYen * multiple) / 10) * 10);
   }
-  const hits = judgeTicket(purchase, finish).filter(({ verdict }) => verdict === 'hit');
+  const hits = withVerdict(judgeTicket(purchase, finish), 'hit');
   const odds = Object.fromEntries(hits.map(({ id }) => [id, drawOdds(random, purchase)]));
   return settleByResult(purchase, { ...finish, odds, enteredAt }) ?? settleByTotal(null);
 }
