@@ -150,7 +150,7 @@ const expansionOf = (picks: string, bet: Bet): readonly Spelling[] | LineProblem
 /** The combinations that the picks stand for, or why they stand for none. */
 export function expandPicks(picks: string, bet: Bet): number[][] | LineProblem {
   const expanded = expansionOf(picks, bet);
-  return isProblem(expanded) ? expanded : expanded.map(({ numbers }) => [...numbers]);
+  return isProblem(expanded) ? expanded : expanded.map(({ numbers }) => numbers.slice());
 }
 
 /** The lines' count and stake, or the first thing wrong with them. */

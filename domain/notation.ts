@@ -1,4 +1,5 @@
-import { ascending } from './lists';
+import { oneTo } from './lists';
+import { LARGEST_FIELD } from './race';
 
 export const ALL = '全';
 
@@ -17,19 +18,24 @@ export interface Selection {
 
 const BOX_MARK = /^(?:BOX|ボックス):?|\(?(?:BOX|ボックス)\)?$/;
 const COLUMNS = /^(?:[1-9]+|全)(?:[-=](?:[1-9]+|全)){0,2}$/;
+const PLAIN = /^[-=1-9全BOX]*$/;
+const DIGITS = oneTo(LARGEST_FIELD).map(String);
 
 const readColumn = (text: string): Column =>
-  text === ALL ? ALL : ascending(new Set(Array.from(text, Number)));
+  text === ALL ? ALL : DIGITS.filter((digit) => text.includes(digit)).map(Number);
 
-/** Reads `5-1-7`, `1-2,3-全`, `1=2-345` or `1357BOX`, as people type them. */
-export function parsePicks(text: string): Selection | null {
-  const plain = text
+const plainSpelling = (text: string): string =>
+  text
     .normalize('NFKC')
     .toUpperCase()
     .replace(/[\s,、・.]/g, '')
     .replace(/->|[‐–—―−ー→⇒>]/g, '-')
     .replace(/[⇔↔]/g, '=')
     .replace(/\*|ALL|全通り/g, ALL);
+
+/** Reads `5-1-7`, `1-2,3-全`, `1=2-345` or `1357BOX`, as people type them. */
+export function parsePicks(text: string): Selection | null {
+  const plain = PLAIN.test(text) ? text : plainSpelling(text);
   const body = plain.replace(BOX_MARK, '');
   if (!COLUMNS.test(body)) return null;
   const isBox = body !== plain;

@@ -6,7 +6,7 @@ import type { Outcome } from '../ticket';
 import { cellSchemas, type Cells } from './cellSchemas';
 import { COLUMNS, FIELDS, type Field } from './columns';
 import type { CsvError, CsvProblem, Refusal } from './errors';
-import { errorAt, textOf, type Layout } from './layout';
+import { errorAt, positionOf, textOf, type Layout } from './layout';
 import type { Row } from './rows';
 import { unprotectText } from './textCell';
 
@@ -72,16 +72,24 @@ export function cellReader(layout: Layout, order: DateOrder | null): CellReader 
     const schema = schemas[field];
     if (!schema) return [];
     const check = cellChecker(field, schema, layout.isExport);
-    return { field, check: DIFFERENT_IN_EACH_ROW.includes(field) ? check : remembering(check) };
+    return {
+      field,
+      position: positionOf(layout, field),
+      isSingle: layout.positions[field]?.length === 1,
+      check: DIFFERENT_IN_EACH_ROW.includes(field) ? check : remembering(check),
+    };
   });
 
   return (row) => {
     const cells: Record<string, unknown> = { ...EMPTY_CELLS };
     const errors: CsvError[] = [];
     for (const column of columns) {
-      const { field, value, problem } = column.check(textOf(row, layout, column.field));
+      const text = column.isSingle
+        ? (row.cells[column.position] ?? '')
+        : textOf(row, layout, column.field);
+      const { field, value, problem } = column.check(text);
       if (problem) errors.push(errorAt(row, layout, field, problem));
-      else cells[field] ??= value;
+      else if (value !== null) cells[field] = value;
     }
     if (errors.length > 0) return { errors };
     return layout.isExport ? (cells as Cells) : withWayOfBuying(cells as Cells, row);
