@@ -17,6 +17,9 @@ export interface InkMap extends Size {
 
 export const FULL_INK = 255;
 
+/** Less than this is the smoothed edge of a stroke. */
+export const SOLID_INK = 0.28 * FULL_INK;
+
 /** JPEG's YCbCr, in fixed point. */
 export const colourOf = (red: number, green: number, blue: number): Colour =>
   (((77 * red + 150 * green + 29 * blue) >> 8) << 16) |

@@ -1,7 +1,7 @@
 import { groupBy } from '@/domain/lists';
 import { boxAround, gapX, gapY, heightOf, leftToRight, widthOf, type Box } from '../geometry';
 import { runsOf } from '../lists';
-import { FULL_INK, type Bitmap, type InkMap } from './bitmap';
+import { SOLID_INK, type Bitmap, type InkMap } from './bitmap';
 import { extractInk } from './ink';
 import { forEachRegion } from './regions';
 import { findSurfaces, NO_SURFACE, type Surface } from './surfaces';
@@ -31,8 +31,7 @@ interface Cluster extends Box {
   strokes: Box[];
 }
 
-const SOLID_INK = 0.4 * FULL_INK;
-const SMALLEST_STROKE_PIXELS = 7;
+const SMALLEST_STROKE_PIXELS = 5;
 /** In heights of the taller neighbour. */
 const WIDEST_GAP = 0.75;
 const BAR_ASPECT = 1.6;

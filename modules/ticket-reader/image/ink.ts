@@ -8,6 +8,9 @@ const FAINTEST_GLYPH = 48;
 const TALLEST_GLYPH = 130;
 const LONGEST_DASH = 90;
 const THICKEST_RULE = 12;
+const WIDEST_CORNER = 8;
+
+const BORDER = -1;
 
 /** Visits each stretch of a row or column that is on no surface, with the pixels at its ends. */
 function forEachStretch(
@@ -26,30 +29,38 @@ function forEachStretch(
   }
 }
 
-/** A glyph has one surface on every side. What lies between two is a border, and gets no ink. */
-function contrastWithGround(bitmap: Bitmap, { surfaceAt, groundAt }: SurfaceMap): Uint8Array {
+/** A glyph has one surface on every side. What lies between two is a border. */
+function contrastWithGround(bitmap: Bitmap, { surfaceAt, groundAt }: SurfaceMap): Int16Array {
   const { width, height, colours } = bitmap;
-  const ink = new Uint8Array(colours.length);
+  const contrasts = new Int16Array(colours.length);
   for (let y = 0; y < height; y++) {
     const row = { first: y * width, step: 1, count: width };
     forEachStretch(surfaceAt, row, (start, end, before, after) => {
-      if (surfaceAt[before] !== surfaceAt[after]) return;
-      for (let i = start; i < end; i++) ink[i] = contrast(colours[i], groundAt[before]);
+      const isBorder = surfaceAt[before] !== surfaceAt[after];
+      for (let i = start; i < end; i++) {
+        contrasts[i] = isBorder ? BORDER : contrast(colours[i], groundAt[before]);
+      }
     });
   }
   for (let x = 0; x < width; x++) {
     const column = { first: x, step: width, count: height };
     forEachStretch(surfaceAt, column, (start, end, before, after) => {
       if (surfaceAt[before] === surfaceAt[after]) return;
-      for (let i = start; i < end; i += width) ink[i] = 0;
+      for (let i = start; i < end; i += width) contrasts[i] = BORDER;
     });
   }
-  return ink;
+  return contrasts;
 }
 
-const isDecoration = (region: Region): boolean =>
-  heightOf(region) > TALLEST_GLYPH ||
-  (widthOf(region) > LONGEST_DASH && heightOf(region) <= THICKEST_RULE);
+/** A picture, a rule, or the outer corner of a border. */
+function isDecoration(region: Region, contrasts: Int16Array, imageWidth: number): boolean {
+  const [width, height] = [widthOf(region), heightOf(region)];
+  if (height > THICKEST_RULE) return height > TALLEST_GLYPH;
+  const steps = [-1, 1, -imageWidth, imageWidth];
+  const touchesBorder = (pixel: number): boolean =>
+    steps.some((step) => contrasts[pixel + step] === BORDER);
+  return width > LONGEST_DASH || (width <= WIDEST_CORNER && region.pixels.some(touchesBorder));
+}
 
 /** Repaints every glyph at full strength against its own background, and nothing else. */
 export function extractInk(bitmap: Bitmap, surfaceMap: SurfaceMap): InkMap {
@@ -58,7 +69,7 @@ export function extractInk(bitmap: Bitmap, surfaceMap: SurfaceMap): InkMap {
   const isInked = (pixel: number): boolean => contrasts[pixel] >= FAINTEST_EDGE;
   forEachRegion(bitmap, isInked, isInked, (region) => {
     const peak = region.pixels.reduce((most, pixel) => Math.max(most, contrasts[pixel]), 0);
-    if (peak < FAINTEST_GLYPH || isDecoration(region)) return;
+    if (peak < FAINTEST_GLYPH || isDecoration(region, contrasts, bitmap.width)) return;
     for (const pixel of region.pixels) {
       ink[pixel] = (FULL_INK * (contrasts[pixel] - FAINTEST_EDGE)) / (peak - FAINTEST_EDGE);
     }

@@ -1,5 +1,5 @@
 import { sumOf } from '@/domain/lists';
-import { boxAround, heightOf, widthOf } from '../geometry';
+import { boxAround, gapX, heightOf, widthOf } from '../geometry';
 import type { Glyph } from '../image/cells';
 
 /** Characters and the glyphs that they were read from. The engine may drop or invent either. */
@@ -8,6 +8,8 @@ export interface Pairing {
   /** Where `text` starts in the whole reading. */
   index: number;
   glyphs: Glyph[];
+  /** How badly they suit each other. */
+  cost: number;
 }
 
 /** How many characters and glyphs may pair up: 川 is three glyphs, and digits may touch. */
@@ -25,64 +27,95 @@ const STEPS = [
   [0, 1],
 ];
 
-/** Widths in heights of the line, from least to most. */
+/** Widths in the character's own height, from least to most. */
 const WIDTHS: [RegExp, number, number][] = [
-  [/[,.:・、。'"]/, 0, 0.3],
-  [/[1Il|()/-]/, 0.1, 0.65],
-  [/[!-~¥×]/, 0.35, 0.8],
-  [/[月日目ぁ-ヿ]/, 0.45, 1.1],
-  [/./, 0.8, 1.1],
+  [/[,.:・、。'"]/, 0, 0.5],
+  [/[1Il|()[\]【】「」/]/, 0.1, 0.7],
+  [/[-=>+%MW]/, 0.2, 1.3],
+  [/[!-~¥×]/, 0.4, 0.95],
+  [/[月日目]/, 0.55, 1],
+  [/[ぁ-ヿ→一二三]/, 0.45, 1.6],
+  [/./, 0.8, 1.15],
 ];
 const POINT = /[,.・、。-]/;
+/** In heights of the line. */
 const TALLEST_POINT = 0.4;
+const SHORTEST_CHARACTER = 0.6;
+/** In heights of the character. */
+const WIDEST_INNER_GAP = 0.12;
+const LOOSELY_BUILT = /[川小八ぁ-ヿ]/;
 
 const COST = {
   wrongWidth: 4,
   wrongHeight: 1,
-  unpaired: 1,
-  strayPoint: 0.3,
+  unpaired: 1.2,
+  stray: 0.35,
   split: 0.7,
   joined: 0.3,
+  joinedScripts: 0.9,
 };
 
-function pairingCost(text: string, glyphs: Glyph[], lineHeight: number): number {
-  if (glyphs.length === 0) return POINT.test(text) ? COST.strayPoint : COST.unpaired;
+function sizeCost(text: string, glyphs: Glyph[], lineHeight: number): number {
   const box = boxAround(glyphs);
-  const isLow = heightOf(box) < TALLEST_POINT * lineHeight;
-  if (text === '') return isLow ? COST.strayPoint : COST.unpaired;
-
+  const height = Math.max(heightOf(box), SHORTEST_CHARACTER * lineHeight);
   const ranges = Array.from(text, (char) => WIDTHS.filter(([kind]) => kind.test(char))[0]);
-  const width = widthOf(box) / lineHeight;
-  const tooNarrow = sumOf(ranges, ([, least]) => least) - width;
-  const tooWide = width - sumOf(ranges, ([, , most]) => most);
-  const hasWrongHeight = isLow ? /[\d一-鿿]/.test(text) : text.length === 1 && POINT.test(text);
+  const tooNarrow = sumOf(ranges, ([, least]) => least) - widthOf(box) / height;
+  const tooWide = widthOf(box) / height - sumOf(ranges, ([, , most]) => most);
+  const innerGap = Math.max(0, ...glyphs.slice(1).map((glyph, i) => gapX(glyphs[i], glyph)));
+  const tooLoose = innerGap / height - WIDEST_INNER_GAP;
+  const loosenessCost = Math.max(0, tooLoose) * (LOOSELY_BUILT.test(text) ? 1 : COST.wrongWidth);
+  return COST.wrongWidth * Math.max(0, tooNarrow, tooWide) + loosenessCost;
+}
+
+function pairingCost(text: string, glyphs: Glyph[], lineHeight: number): number {
+  const isLow = heightOf(boxAround(glyphs)) < TALLEST_POINT * lineHeight;
+  if (text === '') return isLow ? COST.stray : COST.unpaired;
+  const hasWrongHeight = isLow ? /[\d()丁-鿿]/.test(text) : text.length === 1 && POINT.test(text);
+  const isLatin = /[!-~]/.test(text);
+  const joinCost = isLatin && /[^!-~]/.test(text) ? COST.joinedScripts : COST.joined;
   return (
-    COST.wrongWidth * Math.max(0, tooNarrow, tooWide) +
-    COST.joined * (text.length - 1) +
+    sizeCost(text, glyphs, lineHeight) +
+    joinCost * (text.length - 1) +
     (hasWrongHeight ? COST.wrongHeight : 0) +
-    (/[!-~]/.test(text) ? COST.split * (glyphs.length - 1) : 0)
+    (isLatin ? COST.split * (glyphs.length - 1) : 0)
   );
 }
 
+/** The engine often reads one glyph twice: as the same character, a lookalike or nonsense. */
+function mayBeInvented(text: string, index: number, isNonsense: readonly boolean[]): boolean {
+  const char = text[index];
+  const isEcho =
+    (char !== '0' && char === text[index - 1]) || (char === '7' && text[index - 1] === '/');
+  return isEcho || POINT.test(char) || (isNonsense[index] && !/\d/.test(char));
+}
+
 /** Finds each character's glyphs by their sizes. The engine's own boxes are too rough for that. */
-export function align(text: string, glyphs: Glyph[]): Pairing[] {
+export function align(text: string, glyphs: Glyph[], isNonsense: readonly boolean[]): Pairing[] {
   const lineHeight = heightOf(boxAround(glyphs));
   const best = Array.from(
     { length: text.length + 1 },
-    (): { cost: number; path: Pairing[] }[] => [],
+    (): { total: number; path: Pairing[] }[] => [],
   );
-  best[0][0] = { cost: 0, path: [] };
+  best[0][0] = { total: 0, path: [] };
+
+  function pair(index: number, end: number, paired: Glyph[]): Pairing {
+    const characters = text.slice(index, end);
+    const unpairedCost = mayBeInvented(text, index, isNonsense) ? COST.stray : COST.unpaired;
+    const cost = paired.length > 0 ? pairingCost(characters, paired, lineHeight) : unpairedCost;
+    return { text: characters, index, glyphs: paired, cost };
+  }
+
   for (let index = 0; index <= text.length; index++) {
     for (let first = 0; first <= glyphs.length; first++) {
       const soFar = best[index][first];
       for (const [charCount, glyphCount] of STEPS) {
         const [end, last] = [index + charCount, first + glyphCount];
         if (end > text.length || last > glyphs.length) continue;
-        const pairing = { text: text.slice(index, end), index, glyphs: glyphs.slice(first, last) };
-        const cost = soFar.cost + pairingCost(pairing.text, pairing.glyphs, lineHeight);
-        if (cost < (best[end][last]?.cost ?? Infinity)) {
-          best[end][last] = { cost, path: [...soFar.path, pairing] };
-        }
+        const rival = best[end][last]?.total ?? Infinity;
+        if (soFar.total >= rival) continue;
+        const pairing = pair(index, end, glyphs.slice(first, last));
+        const total = soFar.total + pairing.cost;
+        if (total < rival) best[end][last] = { total, path: [...soFar.path, pairing] };
       }
     }
   }

@@ -4,16 +4,20 @@ import type { Engine, Recognition, Strip } from './engine';
 
 /** A way to show text to the engine. It errs differently in each, so their agreement is a check. */
 export interface Framing {
-  /** White space around the text, in heights of the text. */
+  /** White space above and below the text, in heights of the text. */
   margin: number;
   stretch: number;
+  /** Above 1 it thins the strokes, which opens up bold kanji. Below 1 it saves hairlines. */
+  gamma: number;
 }
 
 export const FRAMINGS: readonly Framing[] = [
-  { margin: 0.08, stretch: 1 },
-  { margin: 0.05, stretch: 1.2 },
-  { margin: 0.13, stretch: 0.9 },
+  { margin: 0.08, stretch: 1, gamma: 1 },
+  { margin: 0.05, stretch: 1.1, gamma: 2.5 },
+  { margin: 0.13, stretch: 0.9, gamma: 0.7 },
 ];
+
+const SIDE_MARGIN = 0.2;
 
 /** Latin lines leave room for ascenders and descenders, which digits lack. */
 const LATIN_EXTRA_MARGIN = 0.07;
@@ -25,17 +29,18 @@ export interface Lens {
   readLatin(box: Box, framing: Framing, alphabet: string): Recognition;
 }
 
-function cutStrip({ width, ink }: InkMap, box: Box, { margin, stretch }: Framing): Strip {
+function cutStrip({ width, ink }: InkMap, box: Box, { margin, stretch, gamma }: Framing): Strip {
   const padding = Math.round(heightOf(box) * margin);
+  const side = Math.round(heightOf(box) * SIDE_MARGIN);
   const textWidth = Math.round(widthOf(box) * stretch);
-  const size = { width: textWidth + 4 * padding, height: heightOf(box) + 2 * padding };
+  const size = { width: textWidth + 2 * side, height: heightOf(box) + 2 * padding };
   const greys = new Uint8Array(size.width * size.height).fill(FULL_INK);
   for (let y = 0; y < heightOf(box); y++) {
     for (let x = 0; x < textWidth; x++) {
       const source = (box.top + y) * width + box.left + Math.floor(x / stretch);
       const blend = (x / stretch) % 1;
-      greys[(y + padding) * size.width + x + 2 * padding] =
-        FULL_INK - ink[source] * (1 - blend) - ink[source + 1] * blend;
+      const cover = (ink[source] * (1 - blend) + ink[source + 1] * blend) / FULL_INK;
+      greys[(y + padding) * size.width + x + side] = FULL_INK * (1 - cover ** gamma);
     }
   }
   return { ...size, greys };
@@ -44,8 +49,8 @@ function cutStrip({ width, ink }: InkMap, box: Box, { margin, stretch }: Framing
 export const lensOn = (inkMap: InkMap, engine: Engine): Lens => ({
   inkMap,
   readJapanese: (box, framing) => engine.readJapanese(cutStrip(inkMap, box, framing)),
-  readLatin(box, { margin, stretch }, alphabet) {
-    const framing = { margin: margin + LATIN_EXTRA_MARGIN, stretch };
-    return engine.readLatin(cutStrip(inkMap, box, framing), alphabet);
+  readLatin(box, framing, alphabet) {
+    const roomy = { ...framing, margin: framing.margin + LATIN_EXTRA_MARGIN };
+    return engine.readLatin(cutStrip(inkMap, box, roomy), alphabet);
   },
 });

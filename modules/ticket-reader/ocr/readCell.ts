@@ -1,96 +1,109 @@
-import { boxAround, heightOf, widthOf, type Box } from '../geometry';
+import { boxAround, centreY, heightOf, widthOf, type Box } from '../geometry';
 import type { Cell, Glyph } from '../image/cells';
-import { leastBy, runsOf } from '../lists';
-import { scanText } from '../parse/scan';
+import { runsOf } from '../lists';
 import type { PlacedText } from '../placedText';
 import { align, type Pairing } from './align';
-import type { Recognition } from './engine';
 import { FRAMINGS, type Lens } from './lens';
-import { digitBand, readNumber } from './numbers';
+import { readNumber } from './numbers';
 import { signOf } from './signs';
+import { digitBand } from './spelling';
+import { bestWording, holdsWord, nonsenseIn, SHAPED_LIKE_DIGITS } from './wording';
 
 const UNREAD = '?';
 
-const SURE_CONFIDENCE = 90;
-const FAIR_CONFIDENCE = 70;
-/** How much confidence a reading loses for each character that makes no sense. */
-const NONSENSE_PENALTY = 15;
-
-const NUMBER_CHARACTERS = /^[\dA-Za-z,.\-=/:>+%\\¥|]+$/;
-const LATIN_WORDS =
-  /B[O0]X|(?<!\d)[FG][1-3IP](?!\d)|No\.?|[Xx]|(?![Oo]+pt)[A-Za-z]{3,}|[SAL](?=級)/g;
+const NUMBER_CHARACTERS = /^[\dA-Za-z,.\-=/:>+%\\¥]+$|^(1\]|\]1)$/;
+const LATIN_WORDS = /B[O0]X|HIT|WIN|(?<!\d)[FG][1-3IP]|No|X|(?![A-Z]*pt)[A-Z]{4,}|.(?=級)/gi;
 
 /** In heights of a digit. */
 const BAND_TOLERANCE = 0.09;
 const WIDEST_DIGIT = 0.95;
 
-/** For each character, whether it is outside every word and pattern that the parser is sure of. */
-function nonsenseIn(text: string): boolean[] {
-  const isNonsense = new Array<boolean>(text.length).fill(true);
-  for (const { start, end, kind, isDoubtful } of scanText(text)) {
-    isNonsense.fill(kind === 'unknown' || isDoubtful, start, end);
-  }
-  return isNonsense;
-}
+const POOR_PAIRING_COST = 0.6;
 
-const nonsenseWordLength = (text: string): number =>
-  nonsenseIn(text).filter((isNonsense, i) => isNonsense && /[^!-~・円]/.test(text[i])).length;
+const glyphsOf = (parts: readonly Pairing[]): Glyph[] => parts.flatMap(({ glyphs }) => glyphs);
 
-function readWords(cell: Cell, lens: Lens): string {
-  const readings: Recognition[] = [];
-  for (const framing of FRAMINGS) {
-    const { text, confidence } = lens.readJapanese(cell, framing);
-    const isRepeat = readings.some((earlier) => earlier.text === text);
-    readings.push({ text, confidence });
-    if (
-      nonsenseWordLength(text) === 0
-        ? confidence >= FAIR_CONFIDENCE
-        : isRepeat && confidence >= SURE_CONFIDENCE
-    )
-      break;
-  }
-  const costOf = ({ text, confidence }: Recognition): number =>
-    NONSENSE_PENALTY * nonsenseWordLength(text) - confidence;
-  return leastBy(readings, costOf)?.text ?? '';
-}
+const textOf = (parts: readonly Pairing[]): string => parts.map(({ text }) => text).join('');
 
 function looksLikeDigit(glyph: Glyph, band: Box): boolean {
-  const offset = Math.max(Math.abs(glyph.top - band.top), Math.abs(glyph.bottom - band.bottom));
+  // It may be taller than the others, as an amount is often set larger than its neighbours.
+  const offset = Math.max(glyph.top - band.top, Math.abs(glyph.bottom - band.bottom));
   return (
     glyph.strokes.length === 1 &&
     offset <= BAND_TOLERANCE * heightOf(band) &&
-    widthOf(glyph) <= WIDEST_DIGIT * heightOf(band)
+    widthOf(glyph) <= WIDEST_DIGIT * heightOf(glyph)
   );
 }
 
+const looksNumeric = (glyphs: readonly Glyph[], band: Box, { inkMap }: Lens): boolean =>
+  glyphs.every((glyph) => looksLikeDigit(glyph, band) || signOf(glyph, band, inkMap) !== null);
+
 /** The pairings that are part of a number, also where the engine saw kana in them or nothing. */
-function numberParts(text: string, pairings: Pairing[], cell: Cell, lens: Lens): Set<Pairing> {
-  const isNonsense = nonsenseIn(text);
+function numberParts(
+  text: string,
+  pairings: Pairing[],
+  isNonsense: boolean[],
+  lens: Lens,
+): Set<Pairing> {
   const outsideWords = text.replace(LATIN_WORDS, (word) => ' '.repeat(word.length));
-  const digits = pairings.filter((part) => /^\d+$/.test(part.text)).flatMap(({ glyphs }) => glyphs);
-  const band = digitBand(digits.length > 0 ? digits : cell.glyphs);
-  const looksNumeric = (glyph: Glyph): boolean =>
-    looksLikeDigit(glyph, band) || signOf(glyph, band, lens.inkMap) !== null;
+  const digits = glyphsOf(pairings.filter((part) => /^\d+$/.test(part.text)));
+  const band = digitBand(digits.length > 0 ? digits : glyphsOf(pairings));
   return new Set(
     pairings.filter((part) => {
       if (NUMBER_CHARACTERS.test(part.text)) return outsideWords[part.index] !== ' ';
-      const isUnread = part.text === '' || (isNonsense[part.index] && !/[()]/.test(part.text));
-      return isUnread && part.glyphs.every(looksNumeric);
+      const isLow = part.glyphs.length > 0 && part.glyphs.every(({ top }) => top > centreY(band));
+      const isUnread =
+        isLow ||
+        part.text === '' ||
+        (isNonsense[part.index] && !SHAPED_LIKE_DIGITS.test(part.text));
+      return isUnread && looksNumeric(part.glyphs, band, lens);
     }),
   );
 }
 
+/** Whether a digit at one end of a number may have been paired with the word beside it. */
+function mayHaveLostDigit(end: Pairing, neighbour: Pairing | undefined): boolean {
+  if (!neighbour || /[:¥\\tR]/.test(end.text)) return false;
+  const isUnplaced = end.glyphs.length === 0 && /\d/.test(end.text);
+  const isCrowded = neighbour.glyphs.length > 1;
+  return isCrowded && neighbour.cost + (isUnplaced ? end.cost : 0) > POOR_PAIRING_COST;
+}
+
+function asWord(run: Pairing[]): PlacedText[] {
+  // A digit among the words was read only once.
+  const isUnchecked = ({ text }: Pairing): boolean => /\d/.test(text);
+  return runsOf(
+    run,
+    ([head], part) => part.glyphs.length === 0 || isUnchecked(head) === isUnchecked(part),
+  )
+    .filter((parts) => glyphsOf(parts).length > 0)
+    .map((parts) => ({
+      ...boxAround(glyphsOf(parts)),
+      text: textOf(parts) || UNREAD,
+      isDoubtful: parts.some(isUnchecked),
+    }));
+}
+
 /** Reads a cell as Japanese, then each of its numbers again on its own. */
 export function readCell(cell: Cell, lens: Lens): PlacedText[] {
-  const words = readWords(cell, lens);
-  const pairings = align(words, cell.glyphs);
-  const numeric = numberParts(words, pairings, cell, lens);
-  const runs = runsOf(pairings, ([first], part) => numeric.has(first) === numeric.has(part));
-  return runs.flatMap((run) => {
-    const glyphs = run.flatMap((part) => part.glyphs);
-    const text = run.map((part) => part.text).join('');
-    if (glyphs.length === 0) return [];
-    if (numeric.has(run[0])) return readNumber(glyphs, text, lens);
-    return { ...boxAround(glyphs), text: text || UNREAD, isDoubtful: false };
+  const first = lens.readJapanese(cell, FRAMINGS[0]);
+  if (looksNumeric(cell.glyphs, digitBand(cell.glyphs), lens) && !holdsWord(first.text)) {
+    return [readNumber(cell.glyphs, first.text, lens)];
+  }
+
+  const wording = bestWording(cell, first, lens);
+  const isNonsense = nonsenseIn(wording);
+  const pairings = align(wording, cell.glyphs, isNonsense).filter(
+    ({ glyphs, index }) => glyphs.length > 0 || !isNonsense[index],
+  );
+  const numeric = numberParts(wording, pairings, isNonsense, lens);
+  const runs = runsOf(pairings, ([head], part) => numeric.has(head) === numeric.has(part));
+  return runs.flatMap((run, i) => {
+    if (!numeric.has(run[0]) || glyphsOf(run).length === 0) return asWord(run);
+    const number = readNumber(glyphsOf(run), textOf(run), lens);
+    if (number.isDoubtful && !/[\dO]/.test(textOf(run))) return asWord(run);
+    const isCut =
+      mayHaveLostDigit(run[0], runs[i - 1]?.at(-1)) ||
+      mayHaveLostDigit(run[run.length - 1], runs[i + 1]?.[0]);
+    return { ...number, isDoubtful: number.isDoubtful || isCut };
   });
 }

@@ -5,9 +5,10 @@ import type { PlacedText } from '../placedText';
 import { bikesOfColour } from './bikeColours';
 import type { Engine } from './engine';
 import { FRAMINGS, lensOn, type Lens } from './lens';
-import { NUMBER_ALPHABET, readNumber } from './numbers';
+import { readNumber } from './numbers';
 import { readCell } from './readCell';
 import { signOf } from './signs';
+import { NUMBER_ALPHABET } from './spelling';
 
 const SMALLEST_TEXT = 12;
 

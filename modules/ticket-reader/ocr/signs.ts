@@ -1,14 +1,16 @@
 import { centreY, heightOf, widthOf, type Box } from '../geometry';
-import { FULL_INK, type InkMap } from '../image/bitmap';
+import { SOLID_INK, type InkMap } from '../image/bitmap';
 import { isBar, type Glyph } from '../image/cells';
+import { median } from '../lists';
 
 /** A part of a glyph's box, as shares of its width and height. */
 type Part = [left: number, top: number, right: number, bottom: number];
 
 const TOP_LEFT: Part = [0, 0, 0.35, 0.3];
-const BOTTOM_RIGHT: Part = [0.65, 0.7, 1, 1];
-const ABOVE_TIP: Part = [0.88, 0, 1, 0.25];
-const BELOW_TIP: Part = [0.88, 0.75, 1, 1];
+
+const LOW_LEFT: Part = [0, 0.7, 0.35, 1];
+const ABOVE_TIP: Part = [0.92, 0, 1, 0.2];
+const BELOW_TIP: Part = [0.92, 0.8, 1, 1];
 const TIP: Part = [0.88, 0.4, 1, 0.6];
 const TOP_MIDDLE: Part = [0.45, 0, 0.55, 0.1];
 const LEFT_MIDDLE: Part = [0, 0.4, 0.2, 0.6];
@@ -19,29 +21,44 @@ const LOW_RIGHT: Part = [0.7, 0.82, 1, 1];
 const LARGEST_POINT = 0.55;
 const COMMA_TAIL = 0.07;
 const LOWEST_DASH = 0.78;
-const WIDEST_PLUS = 1.15;
 
-function hasInk({ width, ink }: InkMap, box: Box, [left, top, right, bottom]: Part): boolean {
-  const start = box.left + Math.floor(left * widthOf(box));
-  const end = box.left + Math.ceil(right * widthOf(box));
-  const lastRow = box.top + Math.round(bottom * heightOf(box));
-  for (let y = box.top + Math.round(top * heightOf(box)); y < lastRow; y++) {
-    if (ink.subarray(y * width + start, y * width + end).some((value) => value > FULL_INK / 2)) {
-      return true;
-    }
-  }
-  return false;
+/** In heights of the sign itself. */
+const WIDEST_PLUS = 1.15;
+const SLASH = { lean: 0.06, thickness: 0.25, unevenness: 1.4 };
+
+const SMOOTHING_PIXELS = 2;
+
+/** For each row of a glyph, the columns that hold ink. */
+type Shape = number[][];
+
+const shapeOf = (box: Box, { width, ink }: InkMap): Shape =>
+  Array.from({ length: heightOf(box) }, (_, y) =>
+    Array.from({ length: widthOf(box) }, (_, x) => x).filter(
+      (x) => ink[(box.top + y) * width + box.left + x] >= SOLID_INK,
+    ),
+  );
+
+/** One stroke of even width that leans to the right. */
+function isSlash(shape: Shape): boolean {
+  const spans = shape.map((row) => row[row.length - 1] - row[0] + 1);
+  const isEven = Math.max(...spans) <= SLASH.unevenness * median(spans) + SMOOTHING_PIXELS;
+  const [top, middle, foot] = [0, shape.length >> 1, shape.length - 1].map((y) => median(shape[y]));
+  const lean = Math.min(top - middle, middle - foot) / shape.length;
+  return isEven && lean >= SLASH.lean && median(spans) <= SLASH.thickness * shape.length;
 }
 
-function drawnSign(inkIn: (part: Part) => boolean, isWide: boolean): string | null {
-  if (inkIn(TIP) && !inkIn(ABOVE_TIP) && !inkIn(BELOW_TIP)) {
-    const isPointed = !inkIn(TOP_RIGHT) && !inkIn(LOW_RIGHT);
-    const hasShaft = inkIn(LEFT_MIDDLE) && !inkIn(TOP_LEFT);
-    if (hasShaft && isPointed && inkIn(TOP_MIDDLE) && !isWide) return '+';
-    if (hasShaft || isPointed) return '>';
-  }
-  const isSlash = inkIn(TOP_RIGHT) && !inkIn(TOP_LEFT) && !inkIn(BOTTOM_RIGHT);
-  return isSlash ? '/' : null;
+/** An arrow, a chevron and a plus all end in a tip at the middle of their right side. */
+function pointedSign(glyph: Box, shape: Shape): string | null {
+  const [width, height] = [widthOf(glyph), heightOf(glyph)];
+  const inkIn = ([left, top, right, bottom]: Part): boolean =>
+    shape
+      .slice(Math.round(top * height), Math.round(bottom * height))
+      .some((row) => row.some((x) => x + 1 > left * width && x < right * width));
+  if (!inkIn(TIP) || inkIn(ABOVE_TIP) || inkIn(BELOW_TIP)) return null;
+  const isPointed = !inkIn(TOP_RIGHT) && !inkIn(LOW_RIGHT);
+  const hasShaft = inkIn(LEFT_MIDDLE) && !inkIn(TOP_LEFT) && !inkIn(LOW_LEFT);
+  if (hasShaft && isPointed && inkIn(TOP_MIDDLE) && width <= WIDEST_PLUS * height) return '+';
+  return hasShaft || isPointed ? '>' : null;
 }
 
 /** Tells punctuation by its shape, since the engine takes `,` for `1` and `/` for `7`. */
@@ -55,7 +72,8 @@ export function signOf(glyph: Glyph, digits: Box, inkMap: InkMap): string | null
   }
   if (strokes.every(isBar)) return ['-', '='][strokes.length - 1] ?? null;
   if (strokes.every(isPoint)) return [',', ':'][strokes.length - 1] ?? null;
-  if (strokes.length > 1) return null;
-  const isWide = widthOf(glyph) > WIDEST_PLUS * heightOf(glyph);
-  return drawnSign((part) => hasInk(inkMap, glyph, part), isWide);
+
+  const shape = shapeOf(glyph, inkMap);
+  if (isSlash(shape.filter((row) => row.length > 0))) return '/';
+  return strokes.length === 1 ? pointedSign(glyph, shape) : null;
 }

@@ -2,7 +2,7 @@ import type { Engine, Recognition, Strip } from '../ocr/engine';
 import { embeddedFile } from './bytes';
 
 interface Recognizer {
-  Init(dataFolder: string, language: string, engineMode: number): number;
+  Init(dataFolder: string, language: string, engineMode: number, configPath: string): number;
   SetVariable(name: string, value: string): boolean;
   SetPageSegMode(mode: number): void;
   SetImageFile(): number;
@@ -11,11 +11,12 @@ interface Recognizer {
 }
 
 interface Core {
-  FS: { writeFile(path: string, bytes: Uint8Array): void };
+  FS: { writeFile(path: string, content: Uint8Array | string): void };
   TessBaseAPI: new () => Recognizer;
 }
 
 interface CoreOptions {
+  printErr(message: string): void;
   instantiateWasm(imports: WebAssembly.Imports, use: (made: WebAssembly.Instance) => void): void;
 }
 
@@ -26,11 +27,22 @@ const LSTM_ONLY = 1;
 const RAW_LINE = 13;
 /** Where `SetImageFile` looks. */
 const IMAGE_PATH = '/input';
+const CONFIG_PATH = '/config';
+
+/** Strips are never inverted, and hold names and numbers that no dictionary helps with. */
+const CONFIG = `
+tessedit_do_invert 0
+load_system_dawg 0
+load_number_dawg 0
+load_punc_dawg 0
+`;
 
 async function loadCore(): Promise<Core> {
   const compiled = await WebAssembly.compile(await embeddedFile('engine'));
   return new Promise((resolve, reject) => {
     TesseractCore({
+      // The Japanese data names settings that this build lacks, and each one prints a warning.
+      printErr: console.debug,
       instantiateWasm: (imports, use) =>
         WebAssembly.instantiate(compiled, imports).then(use, reject),
     }).then(resolve, reject);
@@ -40,10 +52,10 @@ async function loadCore(): Promise<Core> {
 async function loadRecognizer(core: Core, language: 'jpn' | 'eng'): Promise<Recognizer> {
   core.FS.writeFile(`/${language}.traineddata`, new Uint8Array(await embeddedFile(language)));
   const recognizer = new core.TessBaseAPI();
-  if (recognizer.Init('/', language, LSTM_ONLY) !== 0) throw new Error(`Cannot load ${language}`);
+  if (recognizer.Init('/', language, LSTM_ONLY, CONFIG_PATH) !== 0)
+    throw new Error(`Cannot load ${language}`);
   recognizer.SetPageSegMode(RAW_LINE);
-  // Strips are always black on white, so trying them inverted would only take time.
-  recognizer.SetVariable('tessedit_do_invert', '0');
+
   return recognizer;
 }
 
@@ -57,6 +69,7 @@ function greymapFile({ width, height, greys }: Strip): Uint8Array {
 
 export async function startTesseract(): Promise<Engine> {
   const core = await loadCore();
+  core.FS.writeFile(CONFIG_PATH, CONFIG);
   const japanese = await loadRecognizer(core, 'jpn');
   const latin = await loadRecognizer(core, 'eng');
 

@@ -1,4 +1,8 @@
+import { heightOf } from '../geometry';
 import { hasKind, ofKind, type Token } from './token';
+
+/** How far a ticket may begin above its date, venue, race or bet type, in heights of that. */
+const TICKET_HEADROOM = 1.5;
 
 /** Where no race day is shown, the day of purchase stands for it. */
 function withRaceDays(screen: readonly Token[]): Token[] {
@@ -18,6 +22,14 @@ function withoutPlusSigns(screen: readonly Token[]): Token[] {
   });
 }
 
+/** Drops the status bar, the title and the balance, whose digits would pass for picks. */
+function withoutTopMatter(screen: readonly Token[]): Token[] {
+  const [first] = ofKind(screen, 'date', 'venue', 'race', 'betType');
+  return screen.filter(
+    (token) => first && first.top - token.bottom < TICKET_HEADROOM * heightOf(first),
+  );
+}
+
 /** Settles what only the screen as a whole can tell. */
 export const applyConventions = (screen: readonly Token[]): Token[] =>
-  withoutPlusSigns(withRaceDays(screen));
+  withoutPlusSigns(withoutTopMatter(withRaceDays(screen)));

@@ -40,10 +40,13 @@ function editDistance(read: string, word: string): number {
 function matchesOf(word: Word, text: string, misreads: number): Match[] {
   const { spelling } = word;
   if (Array.from(spelling).filter((char) => !text.includes(char)).length > misreads) return [];
+  // Two thirds of a label or a status is mostly another word.
+  const shortest =
+    spelling.length - (word.kind === 'status' || word.kind === 'label' ? 0 : misreads);
   const matches: Match[] = [];
   for (let start = 0; start < text.length; start++) {
     const lastEnd = Math.min(text.length, start + 2 * spelling.length);
-    for (let end = start + spelling.length - misreads; end <= lastEnd; end++) {
+    for (let end = start + shortest; end <= lastEnd; end++) {
       const distance = editDistance(text.slice(start, end), spelling);
       const score = Math.min(end - start, spelling.length) - MISREAD_PENALTY * distance;
       if (distance <= misreads) matches.push({ word, start, end, score });

@@ -1,4 +1,5 @@
 import type { IsoDate } from '@/domain/dates';
+import { STAKE_UNIT } from '@/domain/money';
 import { parseBetType } from '@/domain/parse/betType';
 import { parseDate } from '@/domain/parse/date';
 import { parseRaceNo } from '@/domain/parse/raceNo';
@@ -50,10 +51,10 @@ function rowOf(group: readonly Token[], headings: Headings, today: IsoDate): Sca
 }
 
 /** Totals and notices lack picks, and a ticket that the screen's edge cuts lacks picks or money. */
-function isTicket(group: readonly Token[], isAtEdge: boolean): boolean {
+function isTicket(group: readonly Token[], { race }: Headings, isAtEdge: boolean): boolean {
   const showsMoney = hasKind(group, 'stake', 'stakeTotal', 'amount');
   if (hasKind(group, 'picks')) return showsMoney || hasKind(group, 'payout') || !isAtEdge;
-  return hasKind(group, 'betType') && hasKind(group, 'stake') && hasKind(group, 'race', 'status');
+  return hasKind(group, 'betType') && hasKind(group, 'stake') && race !== undefined;
 }
 
 /** The tickets in a screen's text, from the top down. */
@@ -62,8 +63,10 @@ export function parseTickets(texts: readonly PlacedText[], today: IsoDate): Scan
   const groups = groupTokens(screen);
   const headings = headingsOf(groups, screen);
   const rows = groups.flatMap((group, i) =>
-    isTicket(group, i === 0 || i === groups.length - 1) ? rowOf(group, headings[i], today) : [],
+    isTicket(group, headings[i], i === 0 || i === groups.length - 1)
+      ? rowOf(group, headings[i], today)
+      : [],
   );
   // Odds and race results list picks too, but never a stake.
-  return rows.some(({ stakeYen }) => stakeYen !== null) ? rows : [];
+  return rows.some(({ stakeYen }) => (stakeYen ?? 0) >= STAKE_UNIT) ? rows : [];
 }

@@ -2,7 +2,7 @@ import { sumOf } from '@/domain/lists';
 import { MAX_STAKE, STAKE_UNIT, type Yen } from '@/domain/money';
 import { parseYen } from '@/domain/parse/amount';
 import type { PickedLine } from './picks';
-import { findingOf, ofKind, type Finding, type Token } from './token';
+import { findingOf, hasKind, ofKind, type Finding, type Token } from './token';
 
 export interface StakeReading extends Finding<Yen | null> {
   /** For each combination of each line, when the lines show their own stakes. */
@@ -50,7 +50,9 @@ function sharedStake(group: readonly Token[], count: number): StakeReading {
   const { value, isDoubtful } =
     stated || !unit ? findingOf(stated, parseYen) : { ...unit, value: product };
   const isConfirmed = stated && product === value;
-  const hasRival = others.some((other) => yenOf(other) !== value);
+  const unlabelled = ofKind(group, 'amount').length - (hasKind(group, 'payout') ? 0 : 1);
+  const hasRival =
+    stated === loose ? unlabelled > 1 : others.some((other) => yenOf(other) !== value);
   return {
     value,
     isDoubtful: !isStake(value) || hasRival || (isDoubtful && !isConfirmed),

@@ -28,8 +28,8 @@ function charactersOf(line: readonly PlacedText[], textHeight: number): PlacedTe
       return { ...placed, text, left, right: left + step };
     });
     const gap = position === 0 ? 0 : gapX(line[position - 1], placed) / textHeight;
-    const joinsDigits = /^\d/.test(placed.text) && /\d$/.test(line[position - 1]?.text ?? '');
-    if (gap < NARROWEST_SPACE && !joinsDigits) return characters;
+
+    if (gap < NARROWEST_SPACE) return characters;
     const text = gap > WIDEST_SPACE ? BREAK : ' ';
     return [{ ...placed, right: placed.left, text, isDoubtful: false }, ...characters];
   });
@@ -40,7 +40,9 @@ function isFragment(span: Span, spans: readonly Span[], text: string): boolean {
   if (!NUMBERS.includes(span.kind)) return false;
   const startsWithDigit = /\d/.test(text[span.start]);
   const endsWithDigit = /\d/.test(text[span.end - 1]);
-  if (startsWithDigit && /[\d,.?]$|\d\/$/.test(text.slice(0, span.start))) return true;
+  if (startsWithDigit && /[\d,.?]$|\d[/()]$/.test(text.slice(0, span.start))) return true;
+  if (endsWithDigit && /^[,.)]?\d/.test(text.slice(span.end)) && span.kind !== 'picks') return true;
+  if (span.kind === 'amount' && /^0./.test(span.value)) return true;
   if (span.kind === 'race') return false;
   return spans.some(
     ({ kind, start, end }) =>

@@ -48,7 +48,11 @@ const MODES = { box: 'ボックス BOX', wheel: '流し ながし', plain: 'フ�
 
 const PLACES = { axis: '軸', rest: '相手' };
 
-const ASIDES = [...Object.values(VOCABULARY.ja.session), joined(BUYING, '履歴 照会'), '確定'];
+const ASIDES = [
+  ...Object.values(VOCABULARY.ja.session),
+  joined(BUYING, '履歴 照会'),
+  '確定 発走 締切 受付 すべて 初日 最終日 予選 準決勝 決勝 詳細',
+];
 
 const wordsOf = (kind: Kind, value: string, spellings: readonly string[]): Word[] =>
   spellings.map((spelling) => ({ kind, value, spelling: spelling.toUpperCase() }));

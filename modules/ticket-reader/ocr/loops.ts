@@ -1,0 +1,40 @@
+import { centreY, heightOf, widthOf, type Box } from '../geometry';
+import { SOLID_INK, type InkMap } from '../image/bitmap';
+import { forEachRegion } from '../image/regions';
+
+const FAINTEST_INK = 1;
+
+/** In heights of the glyph. */
+const SMALLEST_LOOP = 0.15;
+const SHORTEST_ZERO_LOOP = 0.58;
+
+function loopsOf(glyph: Box, inkMap: InkMap, leastInk: number): Box[] {
+  const [width, height] = [widthOf(glyph), heightOf(glyph)];
+  const isClear = (pixel: number): boolean => {
+    const y = glyph.top + Math.floor(pixel / width);
+    return inkMap.ink[y * inkMap.width + glyph.left + (pixel % width)] < leastInk;
+  };
+  const loops: Box[] = [];
+  forEachRegion({ width, height }, isClear, isClear, (hole) => {
+    const isClosed = hole.left > 0 && hole.top > 0 && hole.right < width && hole.bottom < height;
+    if (isClosed) loops.push(hole);
+  });
+  return loops;
+}
+
+/**
+ * The round digits that a glyph's closed loops rule out. Both of the engine's languages can take
+ * a 9 for a 0, so their agreement alone does not prove one.
+ */
+export function digitsRuledOut(glyph: Box, inkMap: InkMap): string {
+  const loops = loopsOf(glyph, inkMap, SOLID_INK);
+  if (loops.length + loopsOf(glyph, inkMap, FAINTEST_INK).length === 0) return '0689';
+  const [loop, ...others] = loops.filter(
+    (hole) => heightOf(hole) >= SMALLEST_LOOP * heightOf(glyph),
+  );
+  if (!loop || others.length > 0) return '';
+  if (heightOf(loop) >= SHORTEST_ZERO_LOOP * heightOf(glyph)) return '689';
+  const offCentre = centreY(loop) / heightOf(glyph) - 1 / 2;
+  if (Math.abs(offCentre) < SMALLEST_LOOP / 2) return '';
+  return offCentre < 0 ? '06' : '09';
+}
