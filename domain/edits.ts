@@ -1,3 +1,5 @@
+import { planRestore, type RestoreMode } from './csv/restore';
+import type { Sheet } from './csv/sheet';
 import { localDate, monthOf, type Timestamp } from './dates';
 import {
   findTicket,
@@ -10,7 +12,7 @@ import {
 import { imagesUsed } from './plan';
 import type { Settings } from './settings';
 import { findSite, newSite, type Site } from './sites';
-import type { Source, Ticket, TicketEntry } from './ticket';
+import { inRaceOrder, type Source, type Ticket, type TicketEntry } from './ticket';
 
 export interface Stamps {
   now: Timestamp;
@@ -73,9 +75,18 @@ export const reviseTickets =
 export const importTickets =
   (entries: readonly TicketEntry[], revisions: readonly Revision[]): Edit =>
   (ledger, stamps) => {
-    const inRaceOrder = [...entries].sort((a, b) => (a.raceNo ?? 0) - (b.raceNo ?? 0));
     const { remove, add } = revise(ledger, revisions, stamps.now);
-    return { remove, add: [...add, ...enter(ledger, inRaceOrder, 'import', stamps)] };
+    return {
+      remove,
+      add: [...add, ...enter(ledger, [...entries].sort(inRaceOrder), 'import', stamps)],
+    };
+  };
+
+export const restoreSheet =
+  (sheet: Sheet, mode: RestoreMode): Edit =>
+  (ledger) => {
+    const { remove, add, sites } = planRestore(ledger, sheet, mode);
+    return { remove, add, sites };
   };
 
 export const countImportedImage: Edit = ({ importUsage }, { now }) => {

@@ -44,10 +44,11 @@ export const optional = <T>(field: z.ZodType<T, string>): z.ZodType<T | null, st
 
 export const payoutField = optional(filledText.transform(parseYen).pipe(payout));
 
-/** A hit pays at least its stake back. */
+/** A hit pays at least its stake back, so anything less was typed as a multiple, like 5.4. */
 export const oddsField = filledText
   .transform(parseYen)
-  .pipe(payout.min(STAKE_UNIT, problem('oddsTooSmall')));
+  .pipe(z.number(problem('oddsTooSmall')).min(STAKE_UNIT, problem('oddsTooSmall')))
+  .pipe(payout);
 
 /** Blank is no budget. */
 export const budgetField = optional(

@@ -1,6 +1,6 @@
 import { BET_RULES, type BetType } from './betTypes';
 import { bikesByNumber } from './frames';
-import { combinationId } from './lines';
+import { combinationId } from './expansion';
 import { oneTo, permutations, product } from './lists';
 import type { FieldSize, Finish } from './race';
 

@@ -2,7 +2,16 @@ import type { BetType } from './betTypes';
 import type { IsoDate, Timestamp } from './dates';
 import type { Line } from './lines';
 import type { Yen } from './money';
-import type { AnchorPosition, FieldSize, Finish, Grade, RaceClass, Session } from './race';
+import {
+  RACE_NUMBERS,
+  SESSIONS,
+  type AnchorPosition,
+  type FieldSize,
+  type Finish,
+  type Grade,
+  type RaceClass,
+  type Session,
+} from './race';
 
 export const MAX_MEMO_LENGTH = 500;
 
@@ -99,3 +108,15 @@ export const isSameRace = (a: Purchase, b: Purchase): boolean =>
   a.date === b.date &&
   a.venueId === b.venueId &&
   a.raceNo === b.raceNo;
+
+const placeIn = <T>(order: readonly T[], value: T | null): number =>
+  value === null ? order.length : order.indexOf(value);
+
+/** By day, session and race number. A ticket that lacks one comes after those that have it. */
+export function inRaceOrder(a: Purchase, b: Purchase): number {
+  if (a.date !== b.date) return a.date < b.date ? -1 : 1;
+  return (
+    placeIn(SESSIONS, a.session) - placeIn(SESSIONS, b.session) ||
+    placeIn(RACE_NUMBERS, a.raceNo) - placeIn(RACE_NUMBERS, b.raceNo)
+  );
+}

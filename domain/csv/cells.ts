@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import type { DateOrder } from '../parse/date';
 import { parseOutcome } from '../parse/details';
-import { remembering } from '../parse/remembering';
+import { remembering } from '../remembering';
 import type { Outcome } from '../ticket';
 import { cellSchemas, type Cells } from './cellSchemas';
 import { COLUMNS, FIELDS, type Field } from './columns';

@@ -1,7 +1,8 @@
 import type { BetType } from '../betTypes';
 import { judgeFor, type FinishedRace } from '../judge';
-import { expandPicks, isProblem, type Bet } from '../lines';
-import { remembering } from '../parse/remembering';
+import { expandPicks, type Bet } from '../expansion';
+import { isProblem } from '../lines';
+import { remembering } from '../remembering';
 import type { FieldSize, Finish } from '../race';
 import type { Wager } from '../ticket';
 

@@ -1,8 +1,9 @@
 import { stakeField } from '../fields';
-import { isProblem, spreadStake, totalLines, type Bet, type Line } from '../lines';
+import type { Bet } from '../expansion';
+import { isProblem, spreadStake, totalLines, type Line } from '../lines';
 import { STAKE_UNIT, type Yen } from '../money';
 import { formatPicks, parsePicks } from '../notation';
-import { remembering } from '../parse/remembering';
+import { remembering } from '../remembering';
 import type { Purchase } from '../ticket';
 import type { CsvProblem } from './errors';
 

@@ -1,6 +1,7 @@
 import type { Timestamp } from '../dates';
 import type { FinishedRace } from '../judge';
-import { combinationId, type Line } from '../lines';
+import { combinationId } from '../expansion';
+import type { Line } from '../lines';
 import type { Yen } from '../money';
 import { LARGEST_FIELD } from '../race';
 import { needsFieldSizeToJudge, settleAsRefund, settleByResult, settleByTotal } from '../settle';

@@ -1,6 +1,6 @@
 import type { Stamps } from '../edits';
 import { memoField } from '../fields';
-import { remembering } from '../parse/remembering';
+import { remembering } from '../remembering';
 import { siteKey } from '../sites';
 import type { Ticket } from '../ticket';
 import type { Cells } from './cellSchemas';

@@ -1,13 +1,7 @@
 import { BET_RULES, type BetType } from '../betTypes';
 import { stakeField } from '../fields';
-import {
-  everyNumber,
-  expandPicks,
-  isProblem,
-  type Bet,
-  type Line,
-  type LineProblem,
-} from '../lines';
+import { everyNumber, expandPicks, strayNumber, type Bet } from '../expansion';
+import { isProblem, type Line, type LineProblem } from '../lines';
 import { ascending, toggled } from '../lists';
 import { ALL, formatPicks, parsePicks, type Column, type Joint, type Selection } from '../notation';
 
@@ -124,7 +118,7 @@ export function checkLine(draft: LineDraft, bet: Bet): CheckedLine {
   };
   if (checked.isBlank) return checked;
 
-  const expanded = expandPicks(notation, bet);
+  const expanded = strayNumber(columnsOf(draft, bet.betType), bet) ?? expandPicks(notation, bet);
   if (isProblem(expanded)) {
     const needsMoreKeys =
       draft.typed === null &&

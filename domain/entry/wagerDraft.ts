@@ -1,4 +1,5 @@
-import { isProblem, totalLines, type Bet, type Line, type LineTotals } from '../lines';
+import type { Bet } from '../expansion';
+import { isProblem, totalLines, type Line, type LineTotals } from '../lines';
 import { sumOf } from '../lists';
 import { STAKE_UNIT } from '../money';
 import type { Wager } from '../ticket';

@@ -1,4 +1,5 @@
 import { ticketsIn, type Tickets } from '../ledger';
+import { inRaceOrder } from '../ticket';
 import { DIMENSIONS, type DimensionId, type Key } from './dimensions';
 import type { Scope } from './totals';
 
@@ -24,12 +25,6 @@ export function selectTickets(
   });
 }
 
-const LAST = Number.MAX_SAFE_INTEGER;
-
 /** The oldest race first. */
 export const pendingTickets = (tickets: Tickets, isAir: boolean): Tickets =>
-  tickets
-    .filter((ticket) => ticket.payoutYen === null && ticket.isAir === isAir)
-    .sort((a, b) =>
-      a.date === b.date ? (a.raceNo ?? LAST) - (b.raceNo ?? LAST) : a.date < b.date ? -1 : 1,
-    );
+  tickets.filter((ticket) => ticket.payoutYen === null && ticket.isAir === isAir).sort(inRaceOrder);

@@ -1,7 +1,7 @@
 import { monthOf, shiftMonth, type IsoDate, type Period } from '../dates';
 import type { Tickets } from '../ledger';
 import type { Yen } from '../money';
-import { profit, totalsBy, type Scope, type Totals } from './totals';
+import { profit, totalsBy, totalsOf, type Scope, type Totals } from './totals';
 
 export type DailyTotals = ReadonlyMap<IsoDate, Totals>;
 
@@ -37,4 +37,16 @@ export function monthlyProfit(days: DailyTotals): ProfitPoint[] {
     last.profitYen += profit(totals);
   });
   return months;
+}
+
+export function overview(
+  tickets: Tickets,
+  scope: Scope,
+): { totals: Totals; points: ProfitPoint[]; months: ProfitPoint[] } {
+  const days = dailyTotals(tickets, scope);
+  return {
+    totals: totalsOf(tickets, scope),
+    points: cumulativeProfit(days),
+    months: monthlyProfit(days),
+  };
 }

@@ -39,7 +39,7 @@ export const importing: typeof japanese = {
     reviewHint: 'Tap a row to correct it. A doubtful row can be saved once you have checked it.',
     confirmRow: 'This is right',
     selectedProfit: 'Profit of the {{n}} ticked',
-    save: 'Save {{n}} ticket{{n, s}}',
+    save: 'Save {{n}}',
     saved: 'Saved {{n}} ticket{{n, s}}',
   },
 };

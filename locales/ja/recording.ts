@@ -32,6 +32,7 @@ export const recording = {
     searchVenues: '漢字・かな・ローマ字で検索',
     noVenue: '未入力にする',
     noVenueFound: '見つかりません。名前の一部で検索してください。',
+    midnightInShort: 'ミッド',
     stakeHint: '100円単位',
     stakeFromLines: '購入金額（買い目の合計）',
     payoutHint: '空欄なら結果待ち',
