@@ -3,9 +3,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { csvError, type Refusal } from '@/domain/csv/errors';
 import { MAX_CSV_BYTES } from '@/domain/csv/limits';
 import { readCsv } from '@/domain/csv/read';
-import { planRestore, type RestoreMode } from '@/domain/csv/restore';
+import type { RestoreMode } from '@/domain/csv/restore';
 import type { Sheet } from '@/domain/csv/sheet';
-import type { Edit } from '@/domain/edits';
+import { restoreSheet } from '@/domain/edits';
 import type { SafetyCopy } from '@/domain/safetyCopies';
 import type { PickedFile } from '@/services/files';
 import { runJob } from '@/store/runJob';
@@ -64,10 +64,7 @@ export function useRestore(copy: SafetyCopy | undefined): Restore {
     };
     if (atStake > 0 && !(await confirm(question))) return;
 
-    const edit: Edit = (current) => {
-      const { remove, add, sites } = planRestore(current, sheet, mode);
-      return { remove, add, sites };
-    };
+    const edit = restoreSheet(sheet, mode);
     await task.run(async (watch) => {
       await ledger.getState().acceptDamage();
       if (mode === 'replace') await backup.getState().commitWithCopy('replace', edit, watch);

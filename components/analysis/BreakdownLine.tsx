@@ -53,13 +53,16 @@ export const BreakdownLine = memo(function BreakdownLine({
           <View style={styles.breakEven} />
         </View>
       )}
-      <AppText bold style={[styles.figure, { minWidth: rateWidth }]}>
-        {percent(rate)}
-      </AppText>
-      <ProfitText
-        profitYen={decidedProfit(totals)}
-        style={[styles.figure, { minWidth: profitWidth }]}
-      />
+      <View style={styles.figures}>
+        {' '}
+        <AppText bold style={[styles.figure, { minWidth: rateWidth }]}>
+          {percent(rate)}
+        </AppText>
+        <ProfitText
+          profitYen={decidedProfit(totals)}
+          style={[styles.figure, { minWidth: profitWidth }]}
+        />
+      </View>{' '}
     </Touchable>
   );
 });
@@ -92,5 +95,6 @@ const styles = StyleSheet.create({
     width: 1,
     backgroundColor: COLORS.white,
   },
+  figures: { flexDirection: 'row', gap: 6 },
   figure: { textAlign: 'right' },
 });

@@ -5,8 +5,8 @@ import { TotalsCard } from '@/components/history/TotalsCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ALL_TIME } from '@/domain/dates';
 import type { Tickets } from '@/domain/ledger';
-import { cumulativeProfit, dailyTotals, monthlyProfit } from '@/domain/reports/timeline';
-import { ticketCount, totalsOf } from '@/domain/reports/totals';
+import { overview } from '@/domain/reports/timeline';
+import { ticketCount } from '@/domain/reports/totals';
 import { useWording } from '@/hooks/useWording';
 import { hitStats } from './hitStats';
 
@@ -14,15 +14,10 @@ import { hitStats } from './hitStats';
 export function Overview({ tickets, isAir }: { tickets: Tickets; isAir: boolean }): ReactElement {
   const wording = useWording();
   const { t } = wording;
-  const { totals, points, months } = useMemo(() => {
-    const scope = { period: ALL_TIME, isAir };
-    const days = dailyTotals(tickets, scope);
-    return {
-      totals: totalsOf(tickets, scope),
-      points: cumulativeProfit(days),
-      months: monthlyProfit(days),
-    };
-  }, [tickets, isAir]);
+  const { totals, points, months } = useMemo(
+    () => overview(tickets, { period: ALL_TIME, isAir }),
+    [tickets, isAir],
+  );
   return (
     <>
       {points.length === 0 ? (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Row } from '@/components/ui/Row';
 import { Select } from '@/components/ui/Select';
 import { BET_TYPES } from '@/domain/betTypes';
-import type { Bet } from '@/domain/lines';
+import type { Bet } from '@/domain/expansion';
 import { FIELD_SIZES } from '@/domain/race';
 import { useWording } from '@/hooks/useWording';
 import { optionsOf } from '@/utils/labels';

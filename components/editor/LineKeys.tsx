@@ -6,7 +6,7 @@ import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { BET_RULES } from '@/domain/betTypes';
 import { columnsOf, numbersIn, type LineDraft } from '@/domain/entry/lineDraft';
-import { capacities, type Bet } from '@/domain/lines';
+import { capacities, type Bet } from '@/domain/expansion';
 import { oneTo } from '@/domain/lists';
 import { ALL } from '@/domain/notation';
 import { PODIUM } from '@/domain/race';

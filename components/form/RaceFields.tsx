@@ -16,7 +16,7 @@ const RACE_OPTIONS = RACE_NUMBERS.map((value) => ({ value, label: `${value}R` })
 
 export function RaceFields({ form }: { form: TicketForm }): ReactElement {
   const wording = useWording();
-  const { t } = wording;
+  const { t, words } = wording;
   const lines = useWatch({ control: form.control, name: 'lines' });
   return (
     <>
@@ -25,7 +25,10 @@ export function RaceFields({ form }: { form: TicketForm }): ReactElement {
         name="session"
         layout="fill"
         label={t('dimension.session')}
-        options={optionsOf('session', SESSIONS, wording)}
+        options={SESSIONS.map((value) => ({
+          value,
+          label: value === 'midnight' ? t('form.midnightInShort') : words.session[value],
+        }))}
       />
       <Doubt about={['raceNo']}>
         <Card style={styles.races}>

@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 12,
   },
-  texts: { flexGrow: 1, flexBasis: 150 },
+  texts: { flexGrow: 1, flexBasis: 120 },
 });

@@ -51,7 +51,7 @@ export function SiteDialog({ site, sites, onClose }: Props): ReactElement {
       <TextField autoFocus={!site} label={t('sites.name')} {...inputProps(nameInput)} />
       <TextField
         inputMode="decimal"
-        selectTextOnFocus
+
         label={t('sites.rebate')}
         {...inputProps(rebateInput)}
       />

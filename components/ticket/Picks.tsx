@@ -1,4 +1,4 @@
-import { Fragment, memo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { BET_RULES, type BetType } from '@/domain/betTypes';
@@ -20,7 +20,7 @@ export const Picks = memo(function Picks({ picks, betType }: Props): ReactElemen
   return (
     <View accessible role="img" aria-label={picks} style={styles.picks}>
       {selection.columns.map((column, i) => (
-        <Fragment key={i}>
+        <View key={i} style={styles.picks}>
           {i > 0 && <AppText tone="secondary">{ordered ? selection.joints[i - 1] : '='}</AppText>}
           {column === ALL ? (
             <BikeBadge mark={t('editor.all')} />
@@ -29,7 +29,7 @@ export const Picks = memo(function Picks({ picks, betType }: Props): ReactElemen
               <BikeBadge key={number} mark={byFrame ? String(number) : number} />
             ))
           )}
-        </Fragment>
+        </View>
       ))}
     </View>
   );

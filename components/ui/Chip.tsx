@@ -27,7 +27,7 @@ export function Chip({
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
-      style={[styles.chip, style, selected && styles.selected]}
+      style={[styles.chip, trailingIcon && styles.compact, style, selected && styles.selected]}
       {...props}
     >
       {icon && <Icon name={icon} tone={tone} />}
@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.chip,
     backgroundColor: COLORS.glass,
   },
+  compact: { paddingLeft: 11, paddingRight: 7, gap: 2 },
   selected: { backgroundColor: COLORS.white },
 });

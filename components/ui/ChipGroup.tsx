@@ -9,8 +9,8 @@ import {
 import { Chip } from './Chip';
 import { Row } from './Row';
 
-/** How much of a scrolling row stays in view to the left of its chosen chip. */
-const SCROLL_LEAD = 100;
+/** How much of the next chip shows when a scrolling row opens at its chosen one. */
+const PEEK = 28;
 
 export interface Option<T> {
   value: T;
@@ -40,16 +40,18 @@ export function ChipGroup<T>({
   chipStyle,
 }: ChipGroupProps<T>): ReactElement {
   const scroller = useRef<ScrollView>(null);
-  const hasRevealed = useRef(false);
+  const edges = useRef<{ row?: number; chosen?: number }>({});
   const scrolls = layout === 'scroll';
 
-  function revealOnce({ nativeEvent }: LayoutChangeEvent): void {
-    if (!hasRevealed.current)
-      scroller.current?.scrollTo({
-        x: Math.max(0, nativeEvent.layout.x - SCROLL_LEAD),
-        animated: false,
-      });
-    hasRevealed.current = true;
+  function noteEdge(
+    part: 'row' | 'chosen',
+    { nativeEvent: { layout: box } }: LayoutChangeEvent,
+  ): void {
+    if (part in edges.current) return;
+    edges.current[part] = part === 'row' ? box.width : box.x + box.width;
+    const { row, chosen } = edges.current;
+    if (row && chosen && chosen > row)
+      scroller.current?.scrollTo({ x: chosen - row + PEEK, animated: false });
   }
 
   const chips = (
@@ -61,7 +63,9 @@ export function ChipGroup<T>({
           label={option.label}
           selected={option.value === value}
           style={[styles[layout], chipStyle]}
-          onLayout={scrolls && option.value === value ? revealOnce : undefined}
+          onLayout={
+            scrolls && option.value === value ? (event) => noteEdge('chosen', event) : undefined
+          }
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -74,6 +78,7 @@ export function ChipGroup<T>({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={(event) => noteEdge('row', event)}
     >
       {chips}
     </ScrollView>

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   stack: { gap: 4 },
   beside: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   besideLabel: { flex: 1 },
-  besideInput: { width: '64%' },
+  besideInput: { width: '59%' },
   input: {
     minHeight: LAYOUT.touchTarget,
     paddingHorizontal: 10,

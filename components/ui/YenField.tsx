@@ -5,7 +5,7 @@ import { maskYen } from '@/utils/maskYen';
 import { TextField, type TextFieldProps } from './TextField';
 
 const LONGEST_TEXT = 20;
-const LONGEST_LARGE_TEXT = 8;
+const LONGEST_LARGE_TEXT = 7;
 
 interface Props extends TextFieldProps {
   value: string;
@@ -21,7 +21,7 @@ export function YenField({ value, onChangeText, large, ...props }: Props): React
       labelPlace="beside"
       inputMode="numeric"
       maxLength={LONGEST_TEXT}
-      selectTextOnFocus
+
       value={text}
       onChangeText={(typed) => onChangeText(maskYen(typed))}
       style={[styles.amount, text === '' ? styles.blank : [styles.filled, isLarge && styles.large]]}

@@ -1,7 +1,8 @@
 import { parseISO } from 'date-fns/parseISO';
 import { BET_RULES, type BetType } from '@/domain/betTypes';
 import { shiftDate, type IsoDate } from '@/domain/dates';
-import { combinationsOf, everyNumber, type Bet, type Line } from '@/domain/lines';
+import { everyNumber, type Bet } from '@/domain/expansion';
+import { combinationsOf, type Line } from '@/domain/lines';
 import { ascending, oneTo } from '@/domain/lists';
 import type { Yen } from '@/domain/money';
 import { ALL, formatPicks } from '@/domain/notation';
