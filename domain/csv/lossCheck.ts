@@ -26,7 +26,7 @@ export function lossCheck(): LossCheck {
     const judge = judges(wager.betType)(fieldSize)(places);
     return wager.lines.every(({ picks }) => {
       const expanded = expandPicks(picks, wager);
-      return !isProblem(expanded) && expanded.every((numbers) => judge(numbers) === 'miss');
+      return !isProblem(expanded) && expanded.every(({ numbers }) => judge(numbers) === 'miss');
     });
   };
 }
