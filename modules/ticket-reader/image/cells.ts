@@ -2,7 +2,7 @@ import { groupBy } from '@/domain/lists';
 import { boxAround, gapX, gapY, heightOf, leftToRight, widthOf, type Box } from '../geometry';
 import { runsOf } from '../lists';
 import { SOLID_INK, type Bitmap, type InkMap } from './bitmap';
-import { extractInk } from './ink';
+import { extractInk, LONGEST_DASH } from './ink';
 import { forEachRegion } from './regions';
 import { findSurfaces, NO_SURFACE, type Surface } from './surfaces';
 
@@ -34,6 +34,9 @@ interface Cluster extends Box {
 const SMALLEST_STROKE_PIXELS = 5;
 /** In heights of the taller neighbour. */
 const WIDEST_GAP = 0.75;
+const WIDEST_GAP_BESIDE_ONE = 1.1;
+
+const LEVEL_PIXELS = 3;
 const BAR_ASPECT = 1.6;
 const THICKEST_BAR = 10;
 const WIDEST_SQUARE_ASPECT = 1.7;
@@ -41,7 +44,9 @@ const WIDEST_SQUARE_ASPECT = 1.7;
 const TALLEST_SQUARE = 3.5;
 
 export const isBar = (box: Box): boolean =>
-  widthOf(box) >= BAR_ASPECT * heightOf(box) && heightOf(box) <= THICKEST_BAR;
+  widthOf(box) >= BAR_ASPECT * heightOf(box) &&
+  widthOf(box) <= LONGEST_DASH &&
+  heightOf(box) <= THICKEST_BAR;
 
 function findStrokes(inkMap: InkMap, surfaceAt: Int32Array): Stroke[] {
   const strokes: Stroke[] = [];
@@ -56,7 +61,11 @@ function findStrokes(inkMap: InkMap, surfaceAt: Int32Array): Stroke[] {
 }
 
 function belongTogether(a: Box, b: Box): boolean {
-  if (gapY(a, b) < 0) return gapX(a, b) <= WIDEST_GAP * Math.max(heightOf(a), heightOf(b));
+  const areLevel = Math.abs(a.top - b.top) + Math.abs(a.bottom - b.bottom) <= LEVEL_PIXELS;
+  const isBesideOne = areLevel && Math.min(widthOf(a), widthOf(b)) < heightOf(a) / 2;
+  const reach =
+    (isBesideOne ? WIDEST_GAP_BESIDE_ONE : WIDEST_GAP) * Math.max(heightOf(a), heightOf(b));
+  if (gapY(a, b) < 0) return gapX(a, b) <= reach;
   const areBarsOfOneSign = isBar(a) && isBar(b) && gapX(a, b) < 0;
   return areBarsOfOneSign && gapY(a, b) < Math.min(widthOf(a), widthOf(b)) * WIDEST_GAP;
 }

@@ -1,4 +1,5 @@
 import { heightOf, widthOf } from '../geometry';
+import { median } from '../lists';
 import { contrast, FULL_INK, type Bitmap, type InkMap } from './bitmap';
 import { forEachRegion, type Region } from './regions';
 import { NO_SURFACE, type SurfaceMap } from './surfaces';
@@ -6,9 +7,11 @@ import { NO_SURFACE, type SurfaceMap } from './surfaces';
 const FAINTEST_EDGE = 24;
 const FAINTEST_GLYPH = 48;
 const TALLEST_GLYPH = 130;
-const LONGEST_DASH = 90;
+export const LONGEST_DASH = 90;
 const THICKEST_RULE = 12;
 const WIDEST_CORNER = 8;
+
+const RULE_EVENNESS = { contrast: 12, share: 0.8 };
 
 const BORDER = -1;
 
@@ -29,6 +32,14 @@ function forEachStretch(
   }
 }
 
+/** Erasing rules row by row also frees the text that an underline touches. */
+function isRule(stretch: Int16Array): boolean {
+  if (stretch.length <= LONGEST_DASH) return false;
+  const usual = median([...stretch]);
+  const even = stretch.filter((value) => Math.abs(value - usual) <= RULE_EVENNESS.contrast);
+  return even.length >= RULE_EVENNESS.share * stretch.length;
+}
+
 /** A glyph has one surface on every side. What lies between two is a border. */
 function contrastWithGround(bitmap: Bitmap, { surfaceAt, groundAt }: SurfaceMap): Int16Array {
   const { width, height, colours } = bitmap;
@@ -40,6 +51,7 @@ function contrastWithGround(bitmap: Bitmap, { surfaceAt, groundAt }: SurfaceMap)
       for (let i = start; i < end; i++) {
         contrasts[i] = isBorder ? BORDER : contrast(colours[i], groundAt[before]);
       }
+      if (!isBorder && isRule(contrasts.subarray(start, end))) contrasts.fill(0, start, end);
     });
   }
   for (let x = 0; x < width; x++) {

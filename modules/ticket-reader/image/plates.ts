@@ -1,4 +1,4 @@
-import { ascending, groupBy } from '@/domain/lists';
+import { groupBy } from '@/domain/lists';
 import { heightOf, widthOf } from '../geometry';
 import { median, runsOf } from '../lists';
 import type { Region } from './regions';
@@ -28,7 +28,9 @@ interface Row {
 }
 
 function rowsOf(region: Region, imageWidth: number): Row[] {
-  const byRow = groupBy(ascending(region.pixels), (pixel) => Math.floor(pixel / imageWidth));
+  const byRow = groupBy([...region.pixels.slice().sort()], (pixel) =>
+    Math.floor(pixel / imageWidth),
+  );
   return [...byRow.values()].map((pixels) => {
     const stretches = runsOf(pixels, (run, pixel) => pixel === run[run.length - 1] + 1).filter(
       ({ length }) => length >= THINNEST_SIDE,

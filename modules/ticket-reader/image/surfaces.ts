@@ -22,6 +22,7 @@ const FLAT_REACH = 2;
 const FLAT_CONTRAST = 7;
 const NOISE_CONTRAST = 22;
 const LARGEST_GLYPH = 150;
+const LEAST_STRIPE_FILL = 0.45;
 
 function isFlat({ width, colours }: Bitmap, pixel: number): boolean {
   const colour = colours[pixel];
@@ -39,6 +40,12 @@ function isFlat({ width, colours }: Bitmap, pixel: number): boolean {
   return true;
 }
 
+/** Underlined text is one long region too, but a sparse one. */
+function isLarge(region: Region): boolean {
+  const isFilled = region.pixels.length > LEAST_STRIPE_FILL * widthOf(region) * heightOf(region);
+  return heightOf(region) > LARGEST_GLYPH || (widthOf(region) > LARGEST_GLYPH && isFilled);
+}
+
 export function findSurfaces(bitmap: Bitmap): SurfaceMap {
   const { colours } = bitmap;
   const surfaces: Surface[] = [];
@@ -54,8 +61,7 @@ export function findSurfaces(bitmap: Bitmap): SurfaceMap {
   }
 
   function keepIfSurface(region: Region): void {
-    const isLarge = Math.max(widthOf(region), heightOf(region)) > LARGEST_GLYPH;
-    if (!isLarge && !isPlate(region, bitmap.width)) return;
+    if (!isLarge(region) && !isPlate(region, bitmap.width)) return;
     const { pixels, ...box } = region;
     for (let i = 0; i < pixels.length; i++) surfaceAt[pixels[i]] = surfaces.length;
     surfaces.push({

@@ -13,5 +13,6 @@ export interface Recognition {
 
 export interface Engine {
   readJapanese(strip: Strip): Recognition;
-  readLatin(strip: Strip, alphabet: string): Recognition;
+  /** Reads only the characters of `NUMBER_ALPHABET`. */
+  readLatin(strip: Strip): Recognition;
 }

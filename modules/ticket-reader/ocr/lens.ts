@@ -26,7 +26,7 @@ const LATIN_EXTRA_MARGIN = 0.07;
 export interface Lens {
   inkMap: InkMap;
   readJapanese(box: Box, framing: Framing): Recognition;
-  readLatin(box: Box, framing: Framing, alphabet: string): Recognition;
+  readLatin(box: Box, framing: Framing): Recognition;
 }
 
 function cutStrip({ width, ink }: InkMap, box: Box, { margin, stretch, gamma }: Framing): Strip {
@@ -46,11 +46,25 @@ function cutStrip({ width, ink }: InkMap, box: Box, { margin, stretch, gamma }: 
   return { ...size, greys };
 }
 
-export const lensOn = (inkMap: InkMap, engine: Engine): Lens => ({
-  inkMap,
-  readJapanese: (box, framing) => engine.readJapanese(cutStrip(inkMap, box, framing)),
-  readLatin(box, framing, alphabet) {
-    const roomy = { ...framing, margin: framing.margin + LATIN_EXTRA_MARGIN };
-    return engine.readLatin(cutStrip(inkMap, box, roomy), alphabet);
-  },
-});
+/** A screen repeats its labels pixel for pixel, so each is recognised only once. */
+function remembering(read: (strip: Strip) => Recognition): (strip: Strip) => Recognition {
+  const known = new Map<string, Recognition>();
+  const decoder = new TextDecoder('latin1');
+  return (strip) => {
+    const key = `${strip.width} ${decoder.decode(strip.greys)}`;
+    const recognition = known.get(key) ?? read(strip);
+    known.set(key, recognition);
+    return recognition;
+  };
+}
+
+export function lensOn(inkMap: InkMap, engine: Engine): Lens {
+  const readJapanese = remembering(engine.readJapanese);
+  const readLatin = remembering(engine.readLatin);
+  return {
+    inkMap,
+    readJapanese: (box, framing) => readJapanese(cutStrip(inkMap, box, framing)),
+    readLatin: (box, framing) =>
+      readLatin(cutStrip(inkMap, box, { ...framing, margin: framing.margin + LATIN_EXTRA_MARGIN })),
+  };
+}

@@ -2,6 +2,9 @@ import { centreY, heightOf, widthOf, type Box } from '../geometry';
 import { SOLID_INK, type InkMap } from '../image/bitmap';
 import { forEachRegion } from '../image/regions';
 
+const OPEN_DIGITS = '12357';
+const ROUND_DIGITS = '0689';
+
 const FAINTEST_INK = 1;
 
 /** In heights of the glyph. */
@@ -23,18 +26,19 @@ function loopsOf(glyph: Box, inkMap: InkMap, leastInk: number): Box[] {
 }
 
 /**
- * The round digits that a glyph's closed loops rule out. Both of the engine's languages can take
+ * The digits that a glyph's closed loops rule out. Both of the engine's languages can take
  * a 9 for a 0, so their agreement alone does not prove one.
  */
 export function digitsRuledOut(glyph: Box, inkMap: InkMap): string {
   const loops = loopsOf(glyph, inkMap, SOLID_INK);
-  if (loops.length + loopsOf(glyph, inkMap, FAINTEST_INK).length === 0) return '0689';
+  if (loops.length + loopsOf(glyph, inkMap, FAINTEST_INK).length === 0) return ROUND_DIGITS;
   const [loop, ...others] = loops.filter(
     (hole) => heightOf(hole) >= SMALLEST_LOOP * heightOf(glyph),
   );
-  if (!loop || others.length > 0) return '';
-  if (heightOf(loop) >= SHORTEST_ZERO_LOOP * heightOf(glyph)) return '689';
+  if (!loop) return '';
+  if (others.length > 0) return OPEN_DIGITS;
+  if (heightOf(loop) >= SHORTEST_ZERO_LOOP * heightOf(glyph)) return `${OPEN_DIGITS}689`;
   const offCentre = centreY(loop) / heightOf(glyph) - 1 / 2;
-  if (Math.abs(offCentre) < SMALLEST_LOOP / 2) return '';
-  return offCentre < 0 ? '06' : '09';
+  if (Math.abs(offCentre) < SMALLEST_LOOP / 2) return OPEN_DIGITS;
+  return OPEN_DIGITS + (offCentre < 0 ? '06' : '09');
 }

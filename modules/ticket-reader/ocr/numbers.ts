@@ -1,9 +1,10 @@
 import { groupBy } from '@/domain/lists';
 import { boxAround, type Box } from '../geometry';
 import type { Glyph } from '../image/cells';
+import { leastBy } from '../lists';
 import type { PlacedText } from '../placedText';
 import { FRAMINGS, type Framing, type Lens } from './lens';
-import { figuresOf, NUMBER_ALPHABET, spell, withoutSigns } from './spelling';
+import { figuresOf, spell, withoutSigns } from './spelling';
 
 /** By how many readings the winner must lead to be beyond doubt. */
 const CLEAR_LEAD = 2;
@@ -23,8 +24,7 @@ export function readNumber(glyphs: Glyph[], japaneseReading: string, lens: Lens)
   }
 
   const [usual, ...otherFramings] = FRAMINGS;
-  const inLatin = (part: Box, framing: Framing): string =>
-    lens.readLatin(part, framing, NUMBER_ALPHABET).text;
+  const inLatin = (part: Box, framing: Framing): string => lens.readLatin(part, framing).text;
   const latinReading = inLatin(box, usual);
   const witnesses = [
     () => latinReading,
@@ -45,6 +45,9 @@ export function readNumber(glyphs: Glyph[], japaneseReading: string, lens: Lens)
     if (text !== null) readings.push(text);
     if (tally(readings).isClear) break;
   }
-  const { winner = latinReading || japaneseReading, isClear } = tally(readings);
+  const guess = leastBy([latinReading, japaneseReading], ({ length }) =>
+    Math.abs(length - figures.length),
+  );
+  const { winner = guess ?? '', isClear } = tally(readings);
   return { ...box, text: winner, isDoubtful: !isClear };
 }

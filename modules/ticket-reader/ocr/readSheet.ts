@@ -8,7 +8,6 @@ import { FRAMINGS, lensOn, type Lens } from './lens';
 import { readNumber } from './numbers';
 import { readCell } from './readCell';
 import { signOf } from './signs';
-import { NUMBER_ALPHABET } from './spelling';
 
 const SMALLEST_TEXT = 12;
 
@@ -20,7 +19,7 @@ function readSquare(cell: Cell, square: Surface, lens: Lens): SquareReading[] {
   const bikes = bikesOfColour(square.colour);
   const box = boxAround([square]);
   for (const framing of FRAMINGS) {
-    const { text } = lens.readLatin(cell, framing, NUMBER_ALPHABET);
+    const { text } = lens.readLatin(cell, framing);
     if (bikes.includes(text)) return [{ ...box, text, isDoubtful: false, matchesColour: true }];
   }
   return readCell(cell, lens).map((read) => ({ ...read, ...box, matchesColour: false }));

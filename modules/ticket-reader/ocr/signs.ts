@@ -21,6 +21,7 @@ const LOW_RIGHT: Part = [0.7, 0.82, 1, 1];
 const LARGEST_POINT = 0.55;
 const COMMA_TAIL = 0.07;
 const LOWEST_DASH = 0.78;
+const DIVIDER = { height: 1.18, width: 0.3 };
 
 /** In heights of the sign itself. */
 const WIDEST_PLUS = 1.15;
@@ -75,5 +76,8 @@ export function signOf(glyph: Glyph, digits: Box, inkMap: InkMap): string | null
 
   const shape = shapeOf(glyph, inkMap);
   if (isSlash(shape.filter((row) => row.length > 0))) return '/';
+  const isDivider =
+    heightOf(glyph) >= DIVIDER.height * height && widthOf(glyph) <= DIVIDER.width * height;
+  if (isDivider) return '|';
   return strokes.length === 1 ? pointedSign(glyph, shape) : null;
 }

@@ -18,7 +18,7 @@ export interface Figure extends Box {
 const CHARACTERS = '0123456789Rpt¥%';
 
 /** Lookalikes are let in, because the engine leaves out a glyph that it takes for a barred one. */
-export const NUMBER_ALPHABET = `${CHARACTERS},.-=/:>+ OolISPT`;
+export const NUMBER_ALPHABET = `${CHARACTERS},.-=/:>+ OolIPT|`;
 
 const LOOKALIKES: [RegExp, string][] = [
   [/[Oo]/g, '0'],
@@ -48,7 +48,8 @@ export function digitBand(glyphs: readonly Glyph[]): Box {
   const tall = glyphs.filter((glyph) => heightOf(glyph) >= SHORTEST_DIGIT * tallest);
   return {
     ...boxAround(glyphs),
-    top: median(tall.map(({ top }) => top)),
+    // Of two in the middle, the shorter glyph is the digit.
+    top: -median(tall.map(({ top }) => -top)),
     bottom: median(tall.map(({ bottom }) => bottom)),
   };
 }
@@ -75,12 +76,12 @@ export function figuresOf(glyphs: readonly Glyph[], inkMap: InkMap): Figure[] {
   }));
 }
 
-export const withoutSigns = (text: string): string => text.replace(/[ ,.\-=/:>+]/g, '');
+export const withoutSigns = (text: string): string => text.replace(/[ ,.\-=/:>+|]/g, '');
 
 /** The reading's character for each figure, when they can be told apart one by one. */
 function placed(reading: string, figures: readonly Figure[]): string[] | null {
   const takenForSign = ({ sign }: Figure, i: number): boolean =>
-    sign === null || !/\d/.test(reading[i]) || (/[/,]/.test(sign) && /[17]/.test(reading[i]));
+    sign === null || !/\d/.test(reading[i]) || (/[/,|]/.test(sign) && /[17]/.test(reading[i]));
   if (reading.length === figures.length && figures.every(takenForSign)) {
     return figures.map(({ sign }, i) => sign ?? reading[i]);
   }

@@ -10,6 +10,8 @@ const FAIR_CONFIDENCE = 50;
 /** How much confidence a reading loses for each character that makes no sense. */
 const NONSENSE_PENALTY = 25;
 
+const MISREAD_COMMA = /(?<=\d)[,.、。;)]+(?=\d{3})/g;
+
 const WORD_KINDS: readonly Kind[] = ['venue', 'betType', 'label', 'status', 'mode'];
 
 /** For each character, whether it is outside every word and pattern that the parser is sure of. */
@@ -34,10 +36,10 @@ export function bestWording(cell: Box, first: Recognition, lens: Lens): string {
   }
   const costOf = ({ text, confidence }: Recognition): number =>
     NONSENSE_PENALTY * nonsenseWordLength(text) - confidence;
-  return (leastBy(readings, costOf) ?? first).text;
+  return (leastBy(readings, costOf) ?? first).text.replace(MISREAD_COMMA, ',');
 }
 
-export const SHAPED_LIKE_DIGITS = /[月日目()【】]/;
+export const SHAPED_LIKE_DIGITS = /[円月日目()【】]/;
 
 export const holdsWord = (text: string): boolean =>
   SHAPED_LIKE_DIGITS.test(text) || scanText(text).some(({ kind }) => WORD_KINDS.includes(kind));

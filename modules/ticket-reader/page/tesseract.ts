@@ -1,4 +1,5 @@
 import type { Engine, Recognition, Strip } from '../ocr/engine';
+import { NUMBER_ALPHABET } from '../ocr/spelling';
 import { embeddedFile } from './bytes';
 
 interface Recognizer {
@@ -16,7 +17,6 @@ interface Core {
 }
 
 interface CoreOptions {
-  printErr(message: string): void;
   instantiateWasm(imports: WebAssembly.Imports, use: (made: WebAssembly.Instance) => void): void;
 }
 
@@ -41,8 +41,6 @@ async function loadCore(): Promise<Core> {
   const compiled = await WebAssembly.compile(await embeddedFile('engine'));
   return new Promise((resolve, reject) => {
     TesseractCore({
-      // The Japanese data names settings that this build lacks, and each one prints a warning.
-      printErr: console.debug,
       instantiateWasm: (imports, use) =>
         WebAssembly.instantiate(compiled, imports).then(use, reject),
     }).then(resolve, reject);
@@ -52,6 +50,8 @@ async function loadCore(): Promise<Core> {
 async function loadRecognizer(core: Core, language: 'jpn' | 'eng'): Promise<Recognizer> {
   core.FS.writeFile(`/${language}.traineddata`, new Uint8Array(await embeddedFile(language)));
   const recognizer = new core.TessBaseAPI();
+  // The Japanese data names settings that this build lacks, and each would log an error.
+  recognizer.SetVariable('debug_file', '/dev/null');
   if (recognizer.Init('/', language, LSTM_ONLY, CONFIG_PATH) !== 0)
     throw new Error(`Cannot load ${language}`);
   recognizer.SetPageSegMode(RAW_LINE);
@@ -72,6 +72,7 @@ export async function startTesseract(): Promise<Engine> {
   core.FS.writeFile(CONFIG_PATH, CONFIG);
   const japanese = await loadRecognizer(core, 'jpn');
   const latin = await loadRecognizer(core, 'eng');
+  latin.SetVariable('tessedit_char_whitelist', NUMBER_ALPHABET);
 
   function read(recognizer: Recognizer, strip: Strip): Recognition {
     core.FS.writeFile(IMAGE_PATH, greymapFile(strip));
@@ -82,9 +83,6 @@ export async function startTesseract(): Promise<Engine> {
 
   return {
     readJapanese: (strip) => read(japanese, strip),
-    readLatin(strip, alphabet) {
-      latin.SetVariable('tessedit_char_whitelist', alphabet);
-      return read(latin, strip);
-    },
+    readLatin: (strip) => read(latin, strip),
   };
 }

@@ -6,42 +6,50 @@ const HEADING_KINDS = ['date', 'venue', 'race', 'betType'] as const satisfies Ki
 /** What may be shown once over several tickets. */
 export type Headings = Partial<Record<(typeof HEADING_KINDS)[number], Token>>;
 
-/** What a misread heading turns into. */
-const DEBRIS: Kind[] = ['unknown', 'picks', 'amount', 'ignored'];
+const lineOf = (token: Token, screen: readonly Token[]): Token[] =>
+  screen.filter(({ line }) => line === token.line);
 
-/** Whether a newer heading than this one seems to be on the screen, unread. */
-function isOutdated(heading: Token, group: readonly Token[], screen: readonly Token[]): boolean {
-  const lineOf = (token: Token): Token[] => screen.filter(({ line }) => line === token.line);
-  const companions = ofKind(lineOf(heading), ...HEADING_KINDS, 'label');
+/** Whether the token stands where the heading stood, in a line built like the heading's. */
+function takesPlaceOf(heading: Token, token: Token, screen: readonly Token[]): boolean {
+  if (token.kind !== 'unknown' && gapX(token, heading) >= 0) return false;
+  const line = lineOf(token, screen);
+  const isMisreadDate = token.kind === 'unknown' && /[年月]/.test(token.value) && line.length > 1;
+  if (heading.kind === 'date' && isMisreadDate) return true;
+  return ofKind(lineOf(heading, screen), ...HEADING_KINDS, 'label', 'stake').some(
+    ({ kind, value }) =>
+      ofKind(line, kind).some((other) => kind !== 'label' || other.value === value),
+  );
+}
+
+function ownHeading(group: readonly Token[], kind: Kind): Token | undefined {
+  const [own, rival] = ofKind(group, kind).reverse();
+  const isContested = rival && rival.line === own.line && rival.value !== own.value;
+  return isContested ? { ...own, isDoubtful: true } : own;
+}
+
+/** A heading is in doubt for a later ticket when a newer one seems to be there, misread. */
+function inherited(heading: Token, group: readonly Token[], screen: readonly Token[]): Token {
   const lastLine = Math.max(...ofKind(group, ...HEADING_KINDS, 'picks').map(({ line }) => line));
-  return screen
-    .filter(({ line }) => line > heading.line && line <= lastLine)
-    .some((token) => {
-      const repeatsCompanion = companions.some(
-        ({ kind, value }) => kind === token.kind && (kind !== 'label' || value === token.value),
-      );
-      const isDebris =
-        token.kind === 'unknown' &&
-        /[年月日]/.test(token.value) &&
-        gapX(token, heading) < 0 &&
-        lineOf(token).every(({ kind }) => DEBRIS.includes(kind)) &&
-        hasKind(lineOf(token), 'picks', 'amount', 'ignored');
-      return repeatsCompanion || (heading.kind === 'date' && isDebris);
-    });
+  const isOutdated = screen.some(
+    (token) =>
+      token.line > heading.line && token.line <= lastLine && takesPlaceOf(heading, token, screen),
+  );
+  return { ...heading, isDoubtful: heading.isDoubtful || isOutdated };
 }
 
 /** Each ticket's own date, venue, race and bet type, or else the last one shown above it. */
 export function headingsOf(groups: readonly Token[][], screen: readonly Token[]): Headings[] {
-  const latest: Headings = {};
+  const passedOn: Headings = {};
   return groups.map((group) => {
+    const headings: Headings = {};
+    const [money] = ofKind(group, 'stake', 'amount');
     for (const kind of HEADING_KINDS) {
-      const own = ofKind(group, kind).pop();
-      const inherited = latest[kind];
-      if (own) latest[kind] = own;
-      else if (inherited && isOutdated(inherited, group, screen)) {
-        latest[kind] = { ...inherited, isDoubtful: true };
-      }
+      const earlier = kind === 'race' && hasKind(group, 'venue') ? undefined : passedOn[kind];
+      const heading = ownHeading(group, kind) ?? (earlier && inherited(earlier, group, screen));
+      const isFooter = heading && money && heading.line > money.line;
+      headings[kind] = heading;
+      passedOn[kind] = isFooter ? { ...heading, isDoubtful: true } : heading;
     }
-    return { ...latest };
+    return headings;
   });
 }

@@ -9,6 +9,7 @@ const ROLES: Partial<Record<Kind, readonly Role[]>> = {
   amount: ['unitStake', 'stake', 'payout', 'stakeTotal', 'payoutTotal', 'race', 'count', 'ignored'],
   picks: ['stake', 'payout', 'race', 'count', 'result', 'ignored'],
   blank: ['payout', 'result', 'ignored'],
+  status: ['payout'],
   date: ['boughtOn', 'ignored'],
   unknown: ['venue'],
 };
@@ -49,7 +50,8 @@ function withRole(token: Token, label: Token | undefined): Token {
 }
 
 function labelBefore(token: Token, before: readonly Token[]): Token | undefined {
-  const passed: Kind[] = token.kind === 'picks' ? ['picks', 'place'] : ['unknown', 'count'];
+  const passed: Kind[] =
+    token.kind === 'picks' ? ['picks', 'place'] : ['unknown', 'count', 'status'];
   const nearest = before.filter(({ kind }) => !passed.includes(kind)).pop();
   const isNext = nearest === before[before.length - 1];
   if (token.kind === 'picks' && !isNext && nearest?.value !== 'result') return undefined;

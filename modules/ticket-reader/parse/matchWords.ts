@@ -40,9 +40,9 @@ function editDistance(read: string, word: string): number {
 function matchesOf(word: Word, text: string, misreads: number): Match[] {
   const { spelling } = word;
   if (Array.from(spelling).filter((char) => !text.includes(char)).length > misreads) return [];
-  // Two thirds of a label or a status is mostly another word.
+  // Only a name may lose a character: two thirds of a label is mostly another word.
   const shortest =
-    spelling.length - (word.kind === 'status' || word.kind === 'label' ? 0 : misreads);
+    spelling.length - (word.kind === 'venue' || word.kind === 'betType' ? misreads : 0);
   const matches: Match[] = [];
   for (let start = 0; start < text.length; start++) {
     const lastEnd = Math.min(text.length, start + 2 * spelling.length);

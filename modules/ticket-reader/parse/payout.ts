@@ -2,6 +2,7 @@ import { MAX_PAYOUT, type Yen } from '@/domain/money';
 import { parseYen } from '@/domain/parse/amount';
 import type { StakeReading } from './stake';
 import { findingOf, hasKind, ofKind, type Finding, type Token } from './token';
+import { STATUSES } from './words';
 
 export interface PayoutReading extends Finding<Yen | null> {
   refunded: boolean;
@@ -32,17 +33,28 @@ const followsWiderTotal = (payout: Token, group: readonly Token[], stake: StakeR
 
 /** Reads the amount, and checks it against the ticket's status. */
 export function readPayout(group: readonly Token[], stake: StakeReading): PayoutReading {
-  const statuses = ofKind(group, 'status');
-  const says = (status: string): boolean => statuses.some(({ value }) => value === status);
+  const statuses = ofKind(group, 'status', 'payout').filter(({ value }) => value in STATUSES);
+  const says = (status: keyof typeof STATUSES): boolean =>
+    statuses.some(({ value }) => value === status);
   const isStatusDoubtful = statuses.some(
     ({ isDoubtful, value }) => isDoubtful || value !== statuses[0].value,
   );
   const tokens = payoutTokens(group, stake);
   const [shown, ...others] = tokens.filter(showsDigits);
   const { value, isDoubtful } = findingOf(shown, parseYen);
+  const isPartRefund =
+    says('refunded') &&
+    ofKind(group, 'amount', 'payout').some(
+      (token) =>
+        !stake.sources.includes(token) && ![null, 0, stake.value].includes(parseYen(token.value)),
+    );
 
   if (says('refunded') && (!value || value === stake.value)) {
-    return { value: stake.value, isDoubtful: stake.isDoubtful || isStatusDoubtful, refunded: true };
+    return {
+      value: stake.value,
+      isDoubtful: stake.isDoubtful || isStatusDoubtful || isPartRefund,
+      refunded: true,
+    };
   }
   if (!shown) {
     const isExplained = says('miss') || says('pending') || tokens.length > 0;
@@ -60,7 +72,7 @@ export function readPayout(group: readonly Token[], stake: StakeReading): Payout
     others.some((other) => other.value !== shown.value);
   return {
     value,
-    isDoubtful: !isPayout(value) || isContradicted || (isDoubtful && !isConfirmed),
+    isDoubtful: !isPayout(value) || isContradicted || isPartRefund || (isDoubtful && !isConfirmed),
     refunded: false,
   };
 }

@@ -12,7 +12,7 @@ export interface PickedLine {
   line: number;
 }
 
-const hasJoints = ({ value }: Token): boolean => (parsePicks(value)?.joints.length ?? 0) > 0;
+const hasJoints = ({ value }: Token): boolean => /[-=>→]/.test(value);
 
 function pickedLine(columns: readonly Token[], suffix = ''): PickedLine[] {
   const selection = parsePicks(columns.map(({ value }) => value).join('-') + suffix);

@@ -30,6 +30,7 @@ const amountOf = ([, sign = '', digits]: string[]): string => sign + digits.repl
 
 /** Patterns that hold a word, or digits which a word could claim. */
 const BEFORE_WORDS = [
+  pattern('ignored', String.raw`(?<=\d[/.-]\d\d?)[012]\d:\d\d(?::\d\d)?`),
   pattern(
     'date',
     String.raw`(?:20|(?<!\d))([2-9]\d) ?[年/] ?(\d\d?) ?[月/] ?(\d\d?)(?: ?日)?`,
@@ -41,8 +42,10 @@ const BEFORE_WORDS = [
   pattern('date', String.raw`\d\d? ?月 ?\d\d? ?日|\d\d?/\d\d?|\d\d?\.\d\d?(?= ?${WEEKDAY})`),
   pattern(
     'ignored',
-    String.raw`\d\d?: ?\d\d(?::\d\d)?|[\d,.]+ ?[倍%件枚]|\d ?日目|[FG] ?(?:[1-3P]|I+)|\d{4} ?年(?: ?\d\d? ?月)?`,
+    String.raw`\d\d?: ?\d\d(?::\d\d)?|[\d,.]+ ?[倍%件枚]|\d ?(?:日目|車軸)|[FG] ?(?:[1-3P]|I+)|\d{4} ?年(?: ?\d\d? ?月)?`,
   ),
+  // A line for refunds that holds nothing says that there was none.
+  pattern('ignored', String.raw`返還(?:金額|金|額)\s*:?\s*(?:¥?0(?![\d,.]) ?(?:円|PT)?|-+)`),
   pattern('race', String.raw`(?:第 ?)?(\d\d?) ?(?:R|レ[ー一-]ス)`, firstGroup),
   pattern(
     'place',

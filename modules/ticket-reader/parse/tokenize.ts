@@ -10,7 +10,13 @@ const SAME_LINE = 0.45;
 const NARROWEST_SPACE = 0.3;
 const WIDEST_SPACE = 1.3;
 
-const NUMBERS: readonly Kind[] = ['date', 'race', 'amount', 'picks'];
+/** What, after each kind of number, looks like more of it. */
+const RUN_ON: Partial<Record<Kind, RegExp>> = {
+  date: /^ ?\d$/,
+  race: /^\d/,
+  amount: /^[,.)]{0,2}\d/,
+  picks: /^[,.)]{1,2}\d/,
+};
 
 function linesOf(texts: readonly PlacedText[], textHeight: number): PlacedText[][] {
   const fromTop = [...texts].sort((a, b) => centreY(a) - centreY(b));
@@ -35,13 +41,16 @@ function charactersOf(line: readonly PlacedText[], textHeight: number): PlacedTe
   });
 }
 
-/** A number that runs on into something unreadable may have lost digits to it. */
+/** A number or a name that runs on into something unreadable may be part of a longer one. */
 function isFragment(span: Span, spans: readonly Span[], text: string): boolean {
-  if (!NUMBERS.includes(span.kind)) return false;
+  if (span.kind === 'venue')
+    return spans.some(({ kind, end }) => kind === 'unknown' && end === span.start);
+  const runOn = RUN_ON[span.kind];
+  if (!runOn) return false;
   const startsWithDigit = /\d/.test(text[span.start]);
   const endsWithDigit = /\d/.test(text[span.end - 1]);
-  if (startsWithDigit && /[\d,.?]$|\d[/()]$/.test(text.slice(0, span.start))) return true;
-  if (endsWithDigit && /^[,.)]?\d/.test(text.slice(span.end)) && span.kind !== 'picks') return true;
+  if (startsWithDigit && /[\d,.?]$|\d[,./()]{1,2}$/.test(text.slice(0, span.start))) return true;
+  if (endsWithDigit && runOn.test(text.slice(span.end))) return true;
   if (span.kind === 'amount' && /^0./.test(span.value)) return true;
   if (span.kind === 'race') return false;
   return spans.some(

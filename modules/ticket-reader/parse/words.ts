@@ -29,22 +29,26 @@ const LABELS: Record<Role, string> = {
   count: '点数 組数 購入点数 投票点数',
   unitStake: '各 単価 1点あたり 1点当たり 1点金額 × @',
   stake: `${BUYING} ${joined(BUYING, MONEY)} 金額 賭け金 賭金 掛金 投資 投資額 使用ポイント 利用ポイント 支払 支払い ベット`,
-  payout: `${PAYING} ${joined(`${PAYING} 的中 獲得 受取 回収 返還`, MONEY)} 回収 受取`,
+  payout: `${PAYING} ${joined(`${PAYING} 的中 獲得 受取 回収`, MONEY)} 回収 受取`,
   stakeTotal: `合計 小計 総額 計 合計金額 ${joined(`${BUYING} 購入金額 投票金額`, SUM)} ${joined('合計 総', joined(BUYING, MONEY))} 合計購入 合計投票`,
   payoutTotal: `${joined(`${PAYING} 払戻金 払戻金額`, SUM)} ${joined('合計払戻 総払戻', MONEY)} 合計払戻 総払戻`,
   result: '結果 着順 レース結果 確定着順 的中組番 的中目 出目',
   ignored: `収支 損益 残高 回収率 的中率 オッズ 倍率 受付番号 番号 NO 期間 入金 還元 付与 購入可能額 購入限度額 ${joined('想定 予想', '払戻 払戻金 払戻額 払戻金額 配当')}`,
 };
 
-const STATUSES = {
+export const STATUSES = {
   hit: '的中 当たり 払戻済 HIT WIN',
   miss: '不的中 ハズレ はずれ 外れ LOSE',
   pending:
     '結果待ち 未確定 確定前 確定待ち 受付済 受付中 受付完了 投票済 購入済 発走前 発売中 集計中',
-  refunded: '返還 返金 中止 不成立',
+  refunded: `返還 ${joined('返還', MONEY)} 返金 中止 不成立`,
 };
 
-const MODES = { box: 'ボックス BOX', wheel: '流し ながし', plain: 'フォーメーション 通常' };
+const MODES = {
+  box: 'ボックス BOX',
+  wheel: '流し ながし 軸1車流し 軸2車流し ',
+  plain: 'フォーメーション 通常',
+};
 
 const PLACES = { axis: '軸', rest: '相手' };
 
@@ -69,7 +73,10 @@ export const WORDS: readonly Word[] = [
   ...VENUE_WORDS.flatMap(({ value, spelling }) =>
     wordsOf('venue', value, [spelling, `${spelling}競輪`, `${spelling}競輪場`]),
   ),
-  ...BET_TYPES.flatMap((betType) => wordsOf('betType', betType, betTypeNames(betType))),
+  // The first of equal matches wins, and 枠 is misread far more often than 車.
+  ...[...BET_TYPES]
+    .reverse()
+    .flatMap((betType) => wordsOf('betType', betType, betTypeNames(betType))),
   ...tableWords('label', LABELS),
   ...tableWords('status', STATUSES),
   ...tableWords('mode', MODES),
