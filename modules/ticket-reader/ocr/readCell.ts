@@ -24,6 +24,11 @@ const glyphsOf = (parts: readonly Pairing[]): Glyph[] => parts.flatMap(({ glyphs
 
 const textOf = (parts: readonly Pairing[]): string => parts.map(({ text }) => text).join('');
 
+function bandOf(pairings: readonly Pairing[]): Box {
+  const digits = pairings.filter(({ text, glyphs }) => /^\d+$/.test(text) && glyphs.length > 0);
+  return digitBand(glyphsOf(digits.length > 0 ? digits : pairings));
+}
+
 function looksLikeDigit(glyph: Glyph, band: Box): boolean {
   // It may be taller than the others, as an amount is often set larger than its neighbours.
   const offset = Math.max(glyph.top - band.top, Math.abs(glyph.bottom - band.bottom));
@@ -45,8 +50,7 @@ function numberParts(
   lens: Lens,
 ): Set<Pairing> {
   const outsideWords = text.replace(LATIN_WORDS, (word) => ' '.repeat(word.length));
-  const digits = glyphsOf(pairings.filter((part) => /^\d+$/.test(part.text)));
-  const band = digitBand(digits.length > 0 ? digits : glyphsOf(pairings));
+  const band = bandOf(pairings);
   return new Set(
     pairings.filter((part) => {
       if (NUMBER_CHARACTERS.test(part.text)) return outsideWords[part.index] !== ' ';
@@ -99,6 +103,10 @@ export function readCell(cell: Cell, lens: Lens): PlacedText[] {
   const runs = runsOf(pairings, ([head], part) => numeric.has(head) === numeric.has(part));
   return runs.flatMap((run, i) => {
     if (!numeric.has(run[0]) || glyphsOf(run).length === 0) return asWord(run);
+    const [glyph, ...more] = glyphsOf(run);
+    if (more.length === 0 && signOf(glyph, bandOf(pairings), lens.inkMap) === '|') {
+      return { ...boxAround([glyph]), text: '|', isDoubtful: false };
+    }
     const number = readNumber(glyphsOf(run), textOf(run), lens);
     if (number.isDoubtful && !/[\dO]/.test(textOf(run))) return asWord(run);
     const isCut =

@@ -81,7 +81,7 @@ export const withoutSigns = (text: string): string => text.replace(/[ ,.\-=/:>+|
 /** The reading's character for each figure, when they can be told apart one by one. */
 function placed(reading: string, figures: readonly Figure[]): string[] | null {
   const takenForSign = ({ sign }: Figure, i: number): boolean =>
-    sign === null || !/\d/.test(reading[i]) || (/[/,|]/.test(sign) && /[17]/.test(reading[i]));
+    sign === null || !/\d/.test(reading[i]) || (/[/,|:]/.test(sign) && /[17]/.test(reading[i]));
   if (reading.length === figures.length && figures.every(takenForSign)) {
     return figures.map(({ sign }, i) => sign ?? reading[i]);
   }

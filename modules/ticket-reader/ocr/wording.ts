@@ -39,7 +39,7 @@ export function bestWording(cell: Box, first: Recognition, lens: Lens): string {
   return (leastBy(readings, costOf) ?? first).text.replace(MISREAD_COMMA, ',');
 }
 
-export const SHAPED_LIKE_DIGITS = /[円月日目()【】]/;
+export const SHAPED_LIKE_DIGITS = /[円月日目()【】[]/;
 
 export const holdsWord = (text: string): boolean =>
   SHAPED_LIKE_DIGITS.test(text) || scanText(text).some(({ kind }) => WORD_KINDS.includes(kind));

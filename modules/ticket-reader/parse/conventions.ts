@@ -24,7 +24,8 @@ function withoutPlusSigns(screen: readonly Token[]): Token[] {
 
 /** Drops the status bar, the title and the balance, whose digits would pass for picks. */
 function withoutTopMatter(screen: readonly Token[]): Token[] {
-  const [first] = ofKind(screen, 'date', 'venue', 'race', 'betType');
+  const headings = ofKind(screen, 'date', 'venue', 'race', 'betType');
+  const first = headings.find(({ isDoubtful, line }) => !isDoubtful || line > 0);
   return screen.filter(
     (token) => first && first.top - token.bottom < TICKET_HEADROOM * heightOf(first),
   );

@@ -12,7 +12,7 @@ const WIDEST_SPACE = 1.3;
 
 /** What, after each kind of number, looks like more of it. */
 const RUN_ON: Partial<Record<Kind, RegExp>> = {
-  date: /^ ?\d$/,
+  date: /^ ?\d$|^\d(?!\d?:)/,
   race: /^\d/,
   amount: /^[,.)]{0,2}\d/,
   picks: /^[,.)]{1,2}\d/,

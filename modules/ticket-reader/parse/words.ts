@@ -46,7 +46,7 @@ export const STATUSES = {
 
 const MODES = {
   box: 'ボックス BOX',
-  wheel: '流し ながし 軸1車流し 軸2車流し ',
+  wheel: '流し ながし 軸1車流し 軸2車流し',
   plain: 'フォーメーション 通常',
 };
 
