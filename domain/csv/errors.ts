@@ -5,6 +5,7 @@ import type { DateProblem } from '../parse/date';
 type FileProblem =
   | 'fileTooLarge'
   | 'tooManyRows'
+  | 'tooManySites'
   | 'cutOff'
   | 'noTickets'
   | 'noHeader'

@@ -6,6 +6,7 @@ import type { Ticket } from '../ticket';
 import type { Cells } from './cellSchemas';
 import type { CsvProblem } from './errors';
 import { joinTexts } from './layout';
+import { MAX_CSV_SITES } from './limits';
 import { lossCheck } from './lossCheck';
 import { readPicks, type Picks } from './picksCell';
 import { settlementOf, type Fault } from './settlement';
@@ -60,6 +61,7 @@ export function sheetBuilder({ now, newId }: Stamps, rowCount: number): SheetBui
     if (name === null) return null;
     const site = sheet.sites.get(keyOfSite(name)) ?? { name, rebatePct };
     sheet.sites.set(keyOfSite(name), site);
+    if (sheet.sites.size > MAX_CSV_SITES) return { field: 'site', problem: 'tooManySites' };
     site.rebatePct ??= rebatePct;
     const agrees = rebatePct === null || rebatePct === site.rebatePct;
     return agrees ? null : { field: 'rebatePct', problem: 'conflictingRebate' };

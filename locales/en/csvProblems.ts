@@ -6,6 +6,7 @@ export const csvProblems: Record<Exclude<CsvProblem, FieldProblem>, string> = {
   tooManyRows:
     'The file is over the limit of 200,000 rows. Split it and merge the parts one by one.',
   cutOff: 'The file ends in the middle of this row. Copy or export it again.',
+  tooManySites: 'A file can name at most 200 sites. Rename this column if it holds something else.',
   noTickets: 'The file holds no tickets. It needs at least one bet below its header.',
   noHeader:
     'No header was found. Put a row with Date, Stake and Payout above your bets, and save the sheet as “CSV UTF-8”. Excel workbooks (.xlsx) cannot be read.',

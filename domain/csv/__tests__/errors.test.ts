@@ -4,7 +4,7 @@ import { csvProblems as ja } from '@/locales/ja/csvProblems';
 import { bet, finish, settle, ticket } from '../../__tests__/bets';
 import { totalLines } from '../../lines';
 import { settleByResult } from '../../settle';
-import { MAX_CSV_BYTES, MAX_CSV_ROWS } from '../limits';
+import { MAX_CSV_BYTES, MAX_CSV_ROWS, MAX_CSV_SITES } from '../limits';
 import { readCsv } from '../read';
 import { edited, exported, read, STAMPS } from './files';
 
@@ -126,7 +126,15 @@ describe('limits', () => {
     expect(problemWith(MAX_CSV_ROWS + 1)).toBe('tooManyRows');
   });
 
-  it.each([ja, en])('names them in its messages', ({ fileTooLarge, tooManyRows }) => {
+  it('refuses the first site too many', () => {
+    const rows = Array.from({ length: MAX_CSV_SITES + 1 }, (_, i) => `2026/1/5,100,0,Site ${i}`);
+    expect(read(`date,stake,payout,site\n${rows.join('\n')}`).errors).toMatchObject([
+      { row: 202, problem: 'tooManySites' },
+    ]);
+  });
+
+  it.each([ja, en])('names them in its messages', ({ fileTooLarge, tooManyRows, tooManySites }) => {
+    expect(tooManySites).toContain(String(MAX_CSV_SITES));
     expect(fileTooLarge).toMatch(new RegExp(`${MAX_CSV_BYTES / 2 ** 20} ?MB`));
     expect(tooManyRows).toContain(MAX_CSV_ROWS.toLocaleString('en'));
   });
