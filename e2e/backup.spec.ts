@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { SAMPLE_SITES, sampleTickets } from '@/dev/sample/tickets';
 import { expect, test } from './support/test';
 
@@ -27,14 +28,14 @@ test('acceptance 10: 50 tickets are exported, deleted and restored', async ({ ap
   await expect(app.text('50 tickets · before deleting all')).toBeVisible();
 
   await app.press(/^Restore from CSV/);
-  await app.uploadCsv(exported);
+  await app.upload('Choose a file', exported);
   await app.choose('Replace');
   await app.press('Replace my tickets');
   await expectEveryTicket(app);
   await app.tab('Home');
   await app.settings('Backup');
   await expect(app.text('50 tickets on this phone')).toBeVisible();
-  expect(String(await app.exportCsv())).toBe(String(exported));
+  expect(readFileSync(await app.exportCsv(), 'utf8')).toBe(readFileSync(exported, 'utf8'));
 });
 
 test("a bettor's own sheet asks about blank payouts, and merges only once", async ({ app }) => {

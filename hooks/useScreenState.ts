@@ -20,6 +20,9 @@ function useWhileFocused<State, K extends keyof State>(store: StoreApi<State>, k
 
 export const useLedger = (): Ledger => useWhileFocused(useStores().ledger, 'ledger');
 
+/** For a form, which closes on saving and so need not be drawn again for its own save. */
+export const useLedgerAsOpened = (): Ledger => useState(useStores().ledger.getState().ledger)[0];
+
 export const useIsAir = (): boolean => useWhileFocused(useStores().view, 'isAir');
 
 export const useToday = (): IsoDate => useWhileFocused(useStores().view, 'today');

@@ -4,6 +4,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { createInstance, type TFunction } from 'i18next';
 import { ALL_TIME, yearOf, type Period, type Timestamp } from '@/domain/dates';
+import { remembering } from '@/domain/remembering';
 import { VOCABULARY, type Language } from '@/domain/vocabulary';
 import { grouped } from '@/utils/format';
 import { en } from './en';
@@ -43,10 +44,14 @@ const DATE_LOCALES = { ja: jaDates, en: enUS };
 
 function createWording(language: Language): Wording {
   const t = i18n.getFixedT(language);
-  const date: Wording['date'] = (when, style) =>
-    format(typeof when === 'string' ? parseISO(when) : when, t(`datePattern.${style}`), {
-      locale: DATE_LOCALES[language],
-    });
+  const formatterOf = remembering((style: DateStyle) => {
+    const pattern = t(`datePattern.${style}`);
+    const options = { locale: DATE_LOCALES[language] };
+    return remembering((when: Period | Timestamp) =>
+      format(typeof when === 'string' ? parseISO(when) : when, pattern, options),
+    );
+  });
+  const date: Wording['date'] = (when, style) => formatterOf(style)(when);
   return {
     language,
     t,

@@ -62,12 +62,11 @@ export function createBackupStore(
             await saveCopy('daily');
         }),
 
-      commitWithCopy: (reason, edit, watch = {}) =>
-        enqueue(async () => {
-          await saveCopy(reason, stretchOf(watch, 0, 0.5));
-          throwIfCancelled(watch);
-          await ledgerStore.getState().commit(edit, stretchOf(watch, 0.5, 1));
-        }),
+      async commitWithCopy(reason, edit, watch = {}) {
+        await saveCopy(reason, stretchOf(watch, 0, 0.5));
+        throwIfCancelled(watch);
+        await ledgerStore.getState().commit(edit, stretchOf(watch, 0.5, 1));
+      },
     };
   });
 }

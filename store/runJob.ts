@@ -1,6 +1,7 @@
 import type { Job } from '@/domain/job';
 
-const SLICE_MS = 24;
+/** Work that nobody waits for takes a small part of each frame, so scrolling stays smooth. */
+const PACES = { awaited: { sliceMs: 50, pauseMs: 0 }, background: { sliceMs: 4, pauseMs: 12 } };
 
 /** How a caller follows long work and calls it off. */
 export interface Watch {
@@ -8,7 +9,7 @@ export interface Watch {
   onProgress?: (shareDone: number) => void;
 }
 
-export function throwIfCancelled({ signal }: Watch): void {
+export function throwIfCancelled({ signal }: Watch = {}): void {
   if (signal?.aborted) throw new Error('Cancelled');
 }
 
@@ -19,14 +20,15 @@ export const stretchOf = ({ signal, onProgress }: Watch, from: number, to: numbe
 });
 
 /** Runs a job in slices, leaving the thread free for touches and drawing between them. */
-export async function runJob<T>(job: Job<T>, watch: Watch = {}): Promise<T> {
-  let sliceEnd = performance.now() + SLICE_MS;
+export async function runJob<T>(job: Job<T>, watch?: Watch): Promise<T> {
+  const { sliceMs, pauseMs } = watch ? PACES.awaited : PACES.background;
+  let sliceEnd = performance.now() + sliceMs;
   for (let step = job.next(); ; step = job.next()) {
     if (step.done) return step.value;
     if (performance.now() < sliceEnd) continue;
-    watch.onProgress?.(step.value);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    watch?.onProgress?.(step.value);
+    await new Promise((resolve) => setTimeout(resolve, pauseMs));
     throwIfCancelled(watch);
-    sliceEnd = performance.now() + SLICE_MS;
+    sliceEnd = performance.now() + sliceMs;
   }
 }

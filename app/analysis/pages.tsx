@@ -4,6 +4,7 @@ import { Overview } from '@/components/analysis/Overview';
 import { PaidReport, type PaidReportId } from '@/components/analysis/PaidReport';
 import type { ReportProps } from '@/components/analysis/report';
 import { PeriodChip } from '@/components/history/PeriodChip';
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { ALL_TIME, type Period } from '@/domain/dates';
@@ -35,16 +36,18 @@ export function OverviewPage({ source, isAir, thisYear }: PageProps): ReactEleme
   return (
     <>
       <Overview tickets={source.tickets} isAir={isAir} />
-      {hasTickets(thisYear) && (
-        <BreakdownCard
-          dimension="venue"
-          top={TOP_VENUES}
-          title={t('analysis.venuesOf', { year: thisYear })}
-          {...{ source, isAir }}
-          period={thisYear}
-        />
-      )}
-      <PaidReport id="trackLength" {...{ source, isAir }} period={ALL_TIME} />
+      <AfterFirstPaint>
+        {hasTickets(thisYear) && (
+          <BreakdownCard
+            dimension="venue"
+            top={TOP_VENUES}
+            title={t('analysis.venuesOf', { year: thisYear })}
+            {...{ source, isAir }}
+            period={thisYear}
+          />
+        )}
+        <PaidReport id="trackLength" {...{ source, isAir }} period={ALL_TIME} />
+      </AfterFirstPaint>
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { CumulativeChart } from '@/components/charts/CumulativeChart';
 import { MonthlyChart } from '@/components/charts/MonthlyChart';
 import { TotalsCard } from '@/components/history/TotalsCard';
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ALL_TIME } from '@/domain/dates';
 import type { Tickets } from '@/domain/ledger';
@@ -32,15 +33,17 @@ export function Overview({ tickets, isAir }: { tickets: Tickets; isAir: boolean 
           <MonthlyChart months={months} />
         </>
       )}
-      <TotalsCard
-        title={
-          t('common.allTime') +
-          t('common.separator') +
-          t('unit.tickets', { n: ticketCount(totals) })
-        }
-        totals={totals}
-        moreStats={hitStats(totals, wording)}
-      />
+      <AfterFirstPaint>
+        <TotalsCard
+          title={
+            t('common.allTime') +
+            t('common.separator') +
+            t('unit.tickets', { n: ticketCount(totals) })
+          }
+          totals={totals}
+          moreStats={hitStats(totals, wording)}
+        />
+      </AfterFirstPaint>
     </>
   );
 }

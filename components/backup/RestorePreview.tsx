@@ -7,7 +7,7 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Footer } from '@/components/ui/Footer';
 import { planRestore, withBlankPayoutsLost, type RestoreMode } from '@/domain/csv/restore';
 import type { Sheet } from '@/domain/csv/sheet';
-import { useStores } from '@/hooks/useStores';
+import { useLedgerAsOpened } from '@/hooks/useScreenState';
 import { useWording } from '@/hooks/useWording';
 import { SheetSummary } from './SheetSummary';
 
@@ -23,7 +23,7 @@ interface Props {
 
 export function RestorePreview({ name, sheet: asRead, isBusy, onRestore }: Props): ReactElement {
   const { t, words } = useWording();
-  const [ledger] = useState(useStores().ledger.getState().ledger);
+  const ledger = useLedgerAsOpened();
   const [mode, setMode] = useState<RestoreMode>('merge');
   const [blanksMean, setBlanksMean] = useState<(typeof BLANK_MEANINGS)[number] | null>(null);
   const sheet = useMemo(

@@ -8,7 +8,7 @@ import { Divider } from '@/components/ui/Divider';
 import { Row } from '@/components/ui/Row';
 import { YenField } from '@/components/ui/YenField';
 import { isProblem } from '@/domain/lines';
-import { useLedger } from '@/hooks/useScreenState';
+import { useLedgerAsOpened } from '@/hooks/useScreenState';
 import { changeDraft, useWagerTotals, type TicketForm } from '@/hooks/useTicketForm';
 import { useWording } from '@/hooks/useWording';
 import { yen } from '@/utils/format';
@@ -23,7 +23,7 @@ interface Props {
 
 export function AmountFields({ form, offersRefund }: Props): ReactElement {
   const { t, words } = useWording();
-  const { presets } = useLedger().settings;
+  const { presets } = useLedgerAsOpened().settings;
   const { control } = form;
   const refunded = useWatch({ control, name: 'refunded' });
   const totals = useWagerTotals(form);

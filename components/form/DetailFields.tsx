@@ -6,7 +6,7 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { TextField } from '@/components/ui/TextField';
 import { ANCHOR_POSITIONS, FIELD_SIZES, GRADES, MEET_DAYS, RACE_CLASSES } from '@/domain/race';
 import type { DimensionId, Key } from '@/domain/reports/dimensions';
-import { useLedger } from '@/hooks/useScreenState';
+import { useLedgerAsOpened } from '@/hooks/useScreenState';
 import type { TicketForm } from '@/hooks/useTicketForm';
 import { useWording } from '@/hooks/useWording';
 import { inputProps } from '@/utils/inputProps';
@@ -27,7 +27,7 @@ const DETAIL_NAMES = DETAILS.map(({ name }) => name);
 export function DetailFields({ form }: { form: TicketForm }): ReactElement {
   const wording = useWording();
   const { t } = wording;
-  const { sites } = useLedger();
+  const { sites } = useLedgerAsOpened();
   const { control } = form;
   const values = useWatch({ control, name: DETAIL_NAMES });
   const { errors } = useFormState({ control, name: 'memo' });

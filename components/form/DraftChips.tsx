@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { ChipGroup, type ChipGroupProps } from '@/components/ui/ChipGroup';
 import type { Details } from '@/domain/entry/ticketDraft';
 import type { Key } from '@/domain/reports/dimensions';
-import type { TicketForm } from '@/hooks/useTicketForm';
+import { changeDraft, type TicketForm } from '@/hooks/useTicketForm';
 
 export type ChoiceName = Exclude<keyof Details, 'isAir'> | 'betType' | 'fieldSize';
 
@@ -15,12 +15,14 @@ interface Props extends Omit<ChipGroupProps<Key>, 'value' | 'onChange'> {
 
 /** One of a ticket's details. Tapping the chosen chip again leaves it not entered. */
 export function DraftChips({ form, name, required, ...chips }: Props): ReactElement {
-  const { value, onChange } = useController({ control: form.control, name }).field;
+  const value = useWatch({ control: form.control, name });
   return (
     <ChipGroup
       {...chips}
       value={value}
-      onChange={(tapped) => onChange(tapped === value && !required ? null : tapped)}
+      onChange={(tapped) =>
+        changeDraft(form, { [name]: tapped === value && !required ? null : tapped })
+      }
     />
   );
 }

@@ -11,7 +11,7 @@ import { Row } from '@/components/ui/Row';
 import { yearOf, type IsoDate } from '@/domain/dates';
 import { meetsOn, movedTo, type Place } from '@/domain/entry/ticketDraft';
 import { VENUE_BY_ID, venueName } from '@/domain/venues';
-import { useLedger, useToday } from '@/hooks/useScreenState';
+import { useLedgerAsOpened, useToday } from '@/hooks/useScreenState';
 import { changeDraft, type TicketForm } from '@/hooks/useTicketForm';
 import { useWording } from '@/hooks/useWording';
 import { joinPresent, keyLabel, optionsOf } from '@/utils/labels';
@@ -29,7 +29,7 @@ interface Props {
 export function PlaceFields({ form, onDatePicked, children }: Props): ReactElement {
   const wording = useWording();
   const { t, language } = wording;
-  const { tickets } = useLedger();
+  const { tickets } = useLedgerAsOpened();
   const today = useToday();
   const [date, venueId] = useWatch({ control: form.control, name: ['date', 'venueId'] });
   const [picker, setPicker] = useState<'venue' | 'date' | null>(null);

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { Body } from '@/components/ui/Body';
 import { Footer } from '@/components/ui/Footer';
@@ -52,7 +53,7 @@ export function TicketFormLayout({
       <Body>
         {lead}
         <TicketFields {...fields} withAirSwitch={isWide} />
-        {children}
+        <AfterFirstPaint>{children}</AfterFirstPaint>
       </Body>
       <Footer error={faulty && t('form.check', { fields: faulty })}>{actions}</Footer>
     </Screen>

@@ -81,7 +81,7 @@ export function TicketList({ tickets, header, empty }: Props): ReactElement {
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={empty}
-      initialNumToRender={6}
+      initialNumToRender={3}
       maxToRenderPerBatch={4}
       windowSize={3}
       contentContainerStyle={[styles.content, { paddingBottom: bottom }]}
@@ -92,7 +92,11 @@ export function TicketList({ tickets, header, empty }: Props): ReactElement {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: LAYOUT.gutter },
   header: { gap: LAYOUT.gap, marginBottom: LAYOUT.gap },
-  slice: { paddingHorizontal: LAYOUT.cardPadding, backgroundColor: COLORS.card },
+  slice: {
+    overflow: 'hidden',
+    paddingHorizontal: LAYOUT.cardPadding,
+    backgroundColor: COLORS.card,
+  },
   opening: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   closing: {
     borderBottomLeftRadius: RADII.card,

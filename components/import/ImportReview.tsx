@@ -15,7 +15,7 @@ import { reviewRows, saveReviewed } from '@/domain/scan/review';
 import { profitOf } from '@/domain/ticket';
 import { useCommitOnce } from '@/hooks/useCommitOnce';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useLedger } from '@/hooks/useScreenState';
+import { useLedgerAsOpened } from '@/hooks/useScreenState';
 import { useStores } from '@/hooks/useStores';
 import { useWording } from '@/hooks/useWording';
 import { siteOptions } from '@/utils/labels';
@@ -32,7 +32,7 @@ export function ImportReview({ readRows, children }: Props): ReactElement {
   const wording = useWording();
   const { t } = wording;
   const { replies } = useStores();
-  const { tickets, sites } = useLedger();
+  const { tickets, sites } = useLedgerAsOpened();
   const commitOnce = useCommitOnce();
   const guard = useLeaveGuard(true);
   const [rows, setRows] = useState(readRows);

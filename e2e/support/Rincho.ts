@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { memoryStorage } from '@/dev/standIns/memoryStorage';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
@@ -134,10 +133,11 @@ export class Rincho {
     });
   }
 
+  /** Gives the path of the downloaded file. */
   async exportCsv() {
     const download = this.page.waitForEvent('download');
     await this.press(this.t('backup.export'));
-    return readFile(await (await download).path());
+    return (await download).path();
   }
 
   async dev(row, button) {
