@@ -54,7 +54,6 @@ export const BreakdownLine = memo(function BreakdownLine({
         </View>
       )}
       <View style={styles.figures}>
-        {' '}
         <AppText bold style={[styles.figure, { minWidth: rateWidth }]}>
           {percent(rate)}
         </AppText>
@@ -62,7 +61,7 @@ export const BreakdownLine = memo(function BreakdownLine({
           profitYen={decidedProfit(totals)}
           style={[styles.figure, { minWidth: profitWidth }]}
         />
-      </View>{' '}
+      </View>
     </Touchable>
   );
 });
