@@ -28,7 +28,7 @@ export const blankLine = (mode: LineMode, stake: string): LineDraft => ({
 
 const isSingleNumber = (column: Column): boolean => column !== ALL && column.length === 1;
 
-export const modeOf = ({ isBox, columns }: Selection): LineMode =>
+const modeOf = ({ isBox, columns }: Selection): LineMode =>
   isBox ? 'box' : columns.every(isSingleNumber) ? 'single' : 'formation';
 
 export function withTyped(draft: LineDraft, typed: string): LineDraft {

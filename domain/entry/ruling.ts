@@ -21,7 +21,7 @@ export interface Ruling {
   ticket: Ticket;
   method: Method;
   judged: readonly JudgedCombination[];
-  /** The hits whose odds are asked for here, since no ticket before this one has them. */
+  /** The hits whose odds are asked for here. Each is asked for once in a race. */
   asks: readonly string[];
   /** Null while the ticket is undecided, or something below stands in the way. */
   settled: Ticket | null;
@@ -118,13 +118,16 @@ export function ruleOnRace(
   draft: ResultDraft,
   now: Timestamp,
 ): Ruling[] {
-  const asked = new Set<string>();
-  return tickets.map((ticket) => {
-    const ruling = ruleOn(ticket, draft, now);
-    const asks = withVerdict(ruling.judged, 'hit')
-      .map(({ id }) => id)
-      .filter((id) => !asked.has(oddsKey(ticket, id)));
-    asks.forEach((id) => asked.add(oddsKey(ticket, id)));
-    return { ...ruling, asks };
-  });
+  const rulings = tickets.map((ticket) => ruleOn(ticket, draft, now));
+  const hitsOf = ({ judged }: Ruling): string[] => withVerdict(judged, 'hit').map(({ id }) => id);
+  // A ticket with a total can do without its odds, so one that needs them does the asking.
+  const askers = [...rulings].sort(
+    (a, b) => Number(a.method.kind === 'total') - Number(b.method.kind === 'total'),
+  );
+  const askerOf = ({ betType }: Ticket, id: string): Ruling | undefined =>
+    askers.find((ruling) => ruling.ticket.betType === betType && hitsOf(ruling).includes(id));
+  return rulings.map((ruling) => ({
+    ...ruling,
+    asks: hitsOf(ruling).filter((id) => askerOf(ruling.ticket, id) === ruling),
+  }));
 }

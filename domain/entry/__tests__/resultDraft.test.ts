@@ -74,6 +74,12 @@ describe('rulings', () => {
     expect(rulings[2].problems).toEqual({ 'quinella:1-5': 'required' });
   });
 
+  it('ask at the ticket that cannot do without the odds', () => {
+    const tickets = [bet('exacta', '5-1', race), bet('exacta', '5-12', race)];
+    const methods = { [tickets[0].id]: { kind: 'total', total: '820' } };
+    expect(rule(tickets, '5-1-7', { methods }).map(({ asks }) => asks)).toEqual([[], ['5-1']]);
+  });
+
   it('start a late ticket from the result that its race already has', () => {
     const tickets = [
       bet('exacta', '5-1@200', race),
