@@ -11,6 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { TaskFooter } from '@/components/ui/TaskFooter';
 import { useImageImport } from '@/hooks/useImageImport';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useStores } from '@/hooks/useStores';
 import { useWording } from '@/hooks/useWording';
 import type { ScreenProps } from '../routes';
@@ -19,13 +20,17 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
   const { t } = useWording();
   const { photos } = useStores().services;
   const { imagesLeft, task, batch, pickerTrouble, pickAndRead } = useImageImport();
+  // Images that were read have been counted, so their rows are worth a question.
+  const guard = useLeaveGuard(!!task.progress || !!batch?.rows.length);
   const notices = <ImportNotices imagesLeft={imagesLeft} batch={batch} />;
 
   if (batch && batch.rows.length > 0) {
     return (
       <Screen>
         <BackHeader title={t('import.reviewTitle')} />
-        <ImportReview readRows={batch.rows}>{notices}</ImportReview>
+        <ImportReview readRows={batch.rows} onSaved={guard.leave}>
+          {notices}
+        </ImportReview>
       </Screen>
     );
   }

@@ -14,7 +14,6 @@ import { confirmedRow, type ImportRow } from '@/domain/scan/importRow';
 import { reviewRows, saveReviewed } from '@/domain/scan/review';
 import { profitOf } from '@/domain/ticket';
 import { useCommitOnce } from '@/hooks/useCommitOnce';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useLedgerAsOpened } from '@/hooks/useScreenState';
 import { useStores } from '@/hooks/useStores';
 import { useWording } from '@/hooks/useWording';
@@ -23,18 +22,18 @@ import { ReviewLine } from './ReviewLine';
 
 interface Props {
   readRows: readonly ImportRow[];
+  onSaved: () => void;
   /** Stands above the list. */
   children: ReactNode;
 }
 
-export function ImportReview({ readRows, children }: Props): ReactElement {
+export function ImportReview({ readRows, onSaved, children }: Props): ReactElement {
   const navigation = useNavigation();
   const wording = useWording();
   const { t } = wording;
   const { replies } = useStores();
   const { tickets, sites } = useLedgerAsOpened();
   const commitOnce = useCommitOnce();
-  const guard = useLeaveGuard(true);
   const [rows, setRows] = useState(readRows);
   const [siteId, setSiteId] = useState<string | null>(null);
   const reviewed = useMemo(() => reviewRows(rows, tickets), [rows, tickets]);
@@ -51,7 +50,7 @@ export function ImportReview({ readRows, children }: Props): ReactElement {
 
   async function save(): Promise<void> {
     if (await commitOnce(saveReviewed(reviewed, siteId), t('import.saved', { n: checked.length })))
-      guard.leave();
+      onSaved();
   }
 
   return (
