@@ -15,8 +15,7 @@ import {
 
 export const MAX_MEMO_LENGTH = 500;
 
-export const STATUSES = ['pending', 'settled', 'refunded'] as const;
-export type Status = (typeof STATUSES)[number];
+export type Status = 'pending' | 'settled' | 'refunded';
 
 export const SOURCES = ['manual', 'import'] as const;
 export type Source = (typeof SOURCES)[number];

@@ -1,16 +1,7 @@
 import type { Language } from './vocabulary';
 
-export const REGIONS = [
-  'north',
-  'kanto',
-  'southKanto',
-  'chubu',
-  'kinki',
-  'chugoku',
-  'shikoku',
-  'kyushu',
-] as const;
-export type Region = (typeof REGIONS)[number];
+type Region =
+  'north' | 'kanto' | 'southKanto' | 'chubu' | 'kinki' | 'chugoku' | 'shikoku' | 'kyushu';
 
 export const TRACK_LENGTHS = [250, 333, 335, 400, 500] as const;
 type TrackLength = (typeof TRACK_LENGTHS)[number];

@@ -11,8 +11,6 @@ import { sheetBuilder, type Sheet } from './sheet';
 import { during } from './steps';
 import { readTable } from './table';
 
-export type { Sheet } from './sheet';
-
 type Reading = { sheet: Sheet } | Refusal;
 
 const MAX_ERRORS = 20;

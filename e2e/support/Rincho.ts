@@ -5,7 +5,7 @@ import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { WORDINGS } from '@/locales/wording';
 import { createLedgerStore } from '@/store/ledgerStore';
 
-export const NOW = new Date('2027-01-15T20:00:00+09:00');
+const NOW = new Date('2027-01-15T20:00:00+09:00');
 
 /** The keys and values of a ledger that is past its first launch. */
 export async function storedLedger({ tickets = [], settings = {}, ...profile }) {

@@ -4,7 +4,7 @@ import { groupBy } from '@/domain/lists';
 import type { Ticket } from '@/domain/ticket';
 import { decodeTicket, encodeTicket, ROW_LENGTH, type TicketRow } from './ticketRow';
 
-export const MAX_PAGE_BYTES = 64 * 1024;
+const MAX_PAGE_BYTES = 64 * 1024;
 
 const PAGE_PREFIX = 'rincho:page:';
 const NON_ASCII = /[^\0-\x7f]/g;
