@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { localDate } from '@/domain/dates';
 import type { Stores } from '@/store';
+import type { Pace } from '@/store/runJob';
 
 /** Long enough for the bettor to have finished the entry that they came for. */
 const QUIET_BEFORE_COPY_MS = 10_000;
@@ -13,15 +14,15 @@ function keepCurrent({ ledger, view, plan, backup }: Stores): () => void {
   let copyTimer: ReturnType<typeof setTimeout>;
 
   // A daily copy that fails is still due, so the next occasion tries again.
-  const saveCopy = (): Promise<void> =>
+  const saveCopy = (pace: Pace): Promise<void> =>
     backup
       .getState()
-      .saveDailyCopy()
+      .saveDailyCopy(pace)
       .catch(() => undefined);
 
   function saveCopyWhenQuiet(): void {
     clearTimeout(copyTimer);
-    copyTimer = setTimeout(saveCopy, QUIET_BEFORE_COPY_MS);
+    copyTimer = setTimeout(() => saveCopy('gentle'), QUIET_BEFORE_COPY_MS);
   }
 
   function catchUp(): void {
@@ -38,7 +39,7 @@ function keepCurrent({ ledger, view, plan, backup }: Stores): () => void {
     if (state === 'active') catchUp();
     if (state === 'background') {
       view.setState({ heldDate: null });
-      saveCopy();
+      saveCopy('unbroken');
     }
   });
   return () => {

@@ -11,14 +11,14 @@ import {
 } from '@/domain/safetyCopies';
 import type { CopyFolder } from '@/services/files';
 import type { LedgerStore } from './ledgerStore';
-import { createQueue } from './queue';
-import { runJob, stretchOf, throwIfCancelled, type Watch } from './runJob';
+import { runJob, stretchOf, throwIfCancelled, type Pace, type Watch } from './runJob';
 
 export interface BackupState {
   /** Newest first. */
   copies: readonly SafetyCopy[];
   refresh(): Promise<void>;
-  saveDailyCopy(): Promise<void>;
+  /** Does nothing unless a copy is due. One that is under way gives way to this one. */
+  saveDailyCopy(pace: Pace): Promise<void>;
   /** Commits an edit that throws tickets away, but only once they are in a safety copy. */
   commitWithCopy(reason: CopyReason, edit: Edit, watch?: Watch): Promise<void>;
   read(copy: SafetyCopy): Promise<Uint8Array>;
@@ -29,7 +29,7 @@ export function createBackupStore(
   folder: CopyFolder,
   ledgerStore: LedgerStore,
 ): StoreApi<BackupState> {
-  const enqueue = createQueue();
+  let dailyCopy = new AbortController();
 
   return createStore<BackupState>((set, get) => {
     const refresh = async (): Promise<void> => set({ copies: copiesNamed(await folder.list()) });
@@ -39,7 +39,8 @@ export function createBackupStore(
       await refresh();
     }
 
-    async function saveCopy(reason: CopyReason, watch?: Watch): Promise<void> {
+    async function saveCopy(reason: CopyReason, watch: Watch): Promise<void> {
+      throwIfCancelled(watch);
       const { tickets, sites } = ledgerStore.getState().ledger;
       if (tickets.length === 0) return;
       const name = copyName({ savedAt: Date.now(), reason, ticketCount: tickets.length });
@@ -54,13 +55,14 @@ export function createBackupStore(
       erase,
       read: (copy) => folder.read(copyName(copy)),
 
-      saveDailyCopy: () =>
-        enqueue(async () => {
-          await refresh();
-          const { status, ledger } = ledgerStore.getState();
-          if (status === 'ready' && isDailyCopyDue(ledger, get().copies, Date.now()))
-            await saveCopy('daily');
-        }),
+      async saveDailyCopy(pace) {
+        dailyCopy.abort();
+        const { signal } = (dailyCopy = new AbortController());
+        await refresh();
+        const { status, ledger } = ledgerStore.getState();
+        const isDue = status === 'ready' && isDailyCopyDue(ledger, get().copies, Date.now());
+        if (isDue) await saveCopy('daily', { pace, signal });
+      },
 
       async commitWithCopy(reason, edit, watch = {}) {
         await saveCopy(reason, stretchOf(watch, 0, 0.5));

@@ -1,15 +1,23 @@
 import type { Job } from '@/domain/job';
 
-/** Work that nobody waits for takes a small part of each frame, so scrolling stays smooth. */
-const PACES = { awaited: { sliceMs: 50, pauseMs: 0 }, background: { sliceMs: 4, pauseMs: 12 } };
+const PACES = {
+  awaited: { sliceMs: 50, pauseMs: 0 },
+  /** Takes a small part of each frame, so that scrolling stays smooth. */
+  gentle: { sliceMs: 4, pauseMs: 12 },
+  /** For an app that has been left, where Android fires no timers. */
+  unbroken: { sliceMs: Infinity, pauseMs: 0 },
+};
+
+export type Pace = keyof typeof PACES;
 
 /** How a caller follows long work and calls it off. */
 export interface Watch {
+  pace?: Pace;
   signal?: AbortSignal;
   onProgress?: (shareDone: number) => void;
 }
 
-export function throwIfCancelled({ signal }: Watch = {}): void {
+export function throwIfCancelled({ signal }: Watch): void {
   if (signal?.aborted) throw new Error('Cancelled');
 }
 
@@ -20,13 +28,13 @@ export const stretchOf = ({ signal, onProgress }: Watch, from: number, to: numbe
 });
 
 /** Runs a job in slices, leaving the thread free for touches and drawing between them. */
-export async function runJob<T>(job: Job<T>, watch?: Watch): Promise<T> {
-  const { sliceMs, pauseMs } = watch ? PACES.awaited : PACES.background;
+export async function runJob<T>(job: Job<T>, watch: Watch = {}): Promise<T> {
+  const { sliceMs, pauseMs } = PACES[watch.pace ?? 'awaited'];
   let sliceEnd = performance.now() + sliceMs;
   for (let step = job.next(); ; step = job.next()) {
     if (step.done) return step.value;
     if (performance.now() < sliceEnd) continue;
-    watch?.onProgress?.(step.value);
+    watch.onProgress?.(step.value);
     await new Promise((resolve) => setTimeout(resolve, pauseMs));
     throwIfCancelled(watch);
     sliceEnd = performance.now() + sliceMs;

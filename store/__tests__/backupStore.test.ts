@@ -29,7 +29,7 @@ async function phoneWith(values) {
   async function useAfter(ms, records = true) {
     jest.advanceTimersByTime(ms);
     if (records) await store.getState().commit(recordTicket(ticket()));
-    await backup.getState().saveDailyCopy();
+    await backup.getState().saveDailyCopy('gentle');
     return backup.getState().copies.map(({ ticketCount }) => ticketCount);
   }
   return { store, backup, useAfter };
@@ -42,6 +42,19 @@ it('makes one copy a day at most, and only of a changed ledger', async () => {
   expect(await useAfter(HOUR)).toEqual([1]);
   expect(await useAfter(24 * HOUR, false)).toEqual([2, 1]);
   expect(await useAfter(24 * HOUR, false)).toEqual([2, 1]);
+});
+
+it('finishes a copy without timers once the app is left', async () => {
+  const { backup } = await phoneWith(await sampleDisk(300));
+  let elapsed = 0;
+  const clock = jest.spyOn(performance, 'now').mockImplementation(() => (elapsed += 10));
+  const stalled = expect(backup.getState().saveDailyCopy('gentle')).rejects.toThrow('Cancelled');
+  await jest.advanceTimersByTimeAsync(0);
+  await backup.getState().saveDailyCopy('unbroken');
+  expect(files.size).toBe(1);
+  await Promise.all([jest.runAllTimersAsync(), stalled]);
+  expect(files.size).toBe(1);
+  clock.mockRestore();
 });
 
 it('offers the newest copy after a wipe, and never pushes the fullest out', async () => {
