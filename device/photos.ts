@@ -17,7 +17,7 @@ export const photos: PhotoPicker = {
         mediaTypes: 'images',
         allowsMultipleSelection: true,
         orderedSelection: true,
-        // Turns HEIC into JPEG, which every WebView can draw.
+        // On iOS this turns HEIC into JPEG, which every WebView can draw.
         preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
       });
       return (assets ?? []).map(({ uri, width, height }) => ({ uri, pixels: width * height }));

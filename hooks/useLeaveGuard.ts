@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useConfirm } from './useConfirm';
 import { useWording } from './useWording';
 
@@ -10,7 +10,7 @@ interface LeaveGuard {
   leave(): void;
 }
 
-/** Asks before a changed form is left, whether by its arrow, a swipe or Android's back button. */
+/** Asks before a changed form is left, by its arrow or Android's back button. */
 export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -28,6 +28,12 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
       }));
     if (mayLeave) navigation.dispatch(data.action);
   });
+
+  // A back swipe that is refused springs back and raises the keyboard over the question.
+  useEffect(
+    () => navigation.setOptions({ gestureEnabled: hasChanges ? false : undefined }),
+    [navigation, hasChanges],
+  );
 
   const release = (): void => {
     isReleased.current = true;

@@ -39,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             onPress={() => go(name)}
           >
             <Icon name={isActive ? ICONS[name] : `${ICONS[name]}-outline`} size={22} tone={tone} />
-            <AppText bold={isActive} tone={tone} maxFontSizeMultiplier={1} style={styles.label}>
+            <AppText bold={isActive} tone={tone} allowFontScaling={false} style={styles.label}>
               {t(`tab.${name}`)}
             </AppText>
           </Touchable>

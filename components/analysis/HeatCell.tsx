@@ -34,10 +34,10 @@ export function HeatCell({ name, totals, onPress }: Props): ReactElement {
       style={[styles.cell, { backgroundColor }]}
       onPress={onPress}
     >
-      <AppText size="caption" bold centered maxFontSizeMultiplier={1}>
+      <AppText size="caption" bold centered allowFontScaling={false}>
         {percent(rate)}
       </AppText>
-      <AppText size="caption" centered maxFontSizeMultiplier={1}>
+      <AppText size="caption" centered allowFontScaling={false}>
         {countLabel(totals, wording, 'unit.ticketsInShort')}
       </AppText>
     </Touchable>

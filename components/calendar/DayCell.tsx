@@ -53,7 +53,7 @@ export const DayCell = memo(function DayCell({
         {Number(date.slice(-2))}
       </AppText>
       {totals && (
-        <AppText bold maxFontSizeMultiplier={1} style={styles.amount}>
+        <AppText bold allowFontScaling={false} style={styles.amount}>
           {profitYen === null ? ONLY_PENDING : shortAmount(profitYen, wording.language)}
         </AppText>
       )}

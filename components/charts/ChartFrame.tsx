@@ -69,7 +69,6 @@ export function ChartFrame({
         style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => true}
         onResponderGrant={touch}
-        onResponderMove={touch}
       />
     </View>
   );

@@ -16,7 +16,7 @@ interface Props {
 export function DayHeading({ date, withYear, profitYen }: Props): ReactElement {
   const wording = useWording();
   return (
-    <Row spread wrap role="heading" aria-level={2} style={styles.heading}>
+    <Row spread wrap accessible role="heading" aria-level={2} style={styles.heading}>
       <AppText bold>{wording.date(date, withYear ? 'dayOfYear' : 'day')}</AppText>
       <ProfitText profitYen={profitYen} />
     </Row>

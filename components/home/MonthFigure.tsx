@@ -35,7 +35,7 @@ export function MonthFigure({ days, today, isAir }: Props): ReactElement {
     <Row spread wrap>
       <View role="group" aria-label={`${label} ${signedYen(profitYen)}`}>
         <Caption>{label}</Caption>
-        <ProfitText size="hero" maxFontSizeMultiplier={1} profitYen={profitYen} />
+        <ProfitText size="hero" allowFontScaling={false} profitYen={profitYen} />
         <Caption>
           {t('common.today')} <ProfitText profitYen={profit(days.get(today) ?? noTotals())} />
         </Caption>

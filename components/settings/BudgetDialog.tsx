@@ -23,7 +23,7 @@ export function BudgetDialog({
 }): ReactElement {
   const { t } = useWording();
   const commit = useCommit();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver,
     defaultValues: { monthlyBudgetYen: String(budgetYen ?? '') },
   });
@@ -32,9 +32,13 @@ export function BudgetDialog({
     if (await commit(changeSettings(changes))) onClose();
   });
   return (
-    <FormDialog title={t('settings.budget')} onSave={save} onClose={onClose}>
+    <FormDialog
+      title={t('settings.budget')}
+      onShow={() => setFocus('monthlyBudgetYen')}
+      onSave={save}
+      onClose={onClose}
+    >
       <YenField
-        autoFocus
         labelPlace="hidden"
         label={t('settings.budget')}
         placeholder={t('settings.noBudget')}

@@ -7,6 +7,7 @@ interface Props {
   title: string;
   onSave: () => void;
   onClose: () => void;
+  onShow?: () => void;
   children: ReactNode;
 }
 

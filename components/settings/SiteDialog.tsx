@@ -26,7 +26,7 @@ export function SiteDialog({ site, sites, onClose }: Props): ReactElement {
   const { t, language } = useWording();
   const commit = useCommit();
   const shownName = site ? siteName(site, language) : '';
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError, setFocus } = useForm({
     resolver,
     defaultValues: { name: shownName, rebatePct: String(site?.rebatePct ?? 0) },
   });
@@ -47,8 +47,13 @@ export function SiteDialog({ site, sites, onClose }: Props): ReactElement {
   });
 
   return (
-    <FormDialog title={t(site ? 'sites.edit' : 'sites.add')} onSave={save} onClose={onClose}>
-      <TextField autoFocus={!site} label={t('sites.name')} {...inputProps(nameInput)} />
+    <FormDialog
+      title={t(site ? 'sites.edit' : 'sites.add')}
+      onShow={site ? undefined : () => setFocus('name')}
+      onSave={save}
+      onClose={onClose}
+    >
+      <TextField label={t('sites.name')} {...inputProps(nameInput)} />
       <TextField
         inputMode="decimal"
 

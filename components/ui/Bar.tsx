@@ -15,6 +15,7 @@ export function Bar({ share, color = COLORS.white, label }: Props): ReactElement
   const meaning =
     label &&
     ({
+      accessible: true,
       role: 'progressbar',
       'aria-label': label,
       'aria-valuemin': 0,

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, LAYOUT, RADII } from '@/constants/theme';
 import { useWording } from '@/hooks/useWording';
 import { AppText } from './AppText';
@@ -10,21 +10,27 @@ import { Row } from './Row';
 interface Props {
   title: string;
   onClose: () => void;
+  /** The time to focus a field: Android's dialog window takes no focus before. */
+  onShow?: () => void;
   /** Buttons that stay in view. A dialog that has them is not closed by a stray tap outside. */
   actions?: ReactNode;
   children: ReactNode;
 }
 
 /** Shown for as long as it is rendered. */
-export function Dialog({ title, onClose, actions, children }: Props): ReactElement {
+export function Dialog({ title, onClose, onShow, actions, children }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const { t } = useWording();
+  const { y } = useSafeAreaFrame();
+  // A dialog makes room only for a keyboard that rises after it opened.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -36,7 +42,7 @@ export function Dialog({ title, onClose, actions, children }: Props): ReactEleme
         <View
           style={[
             styles.dialog,
-            { marginTop: top + LAYOUT.gutter, marginBottom: bottom + LAYOUT.gutter },
+            { marginTop: y + top + LAYOUT.gutter, marginBottom: bottom + LAYOUT.gutter },
           ]}
         >
           <Row spread style={styles.heading}>

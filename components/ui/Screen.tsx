@@ -1,15 +1,16 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** Holds a header, a body and a footer clear of the status bar and the keyboard. */
 export function Screen({ children }: PropsWithChildren): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  const { y } = useSafeAreaFrame();
   return (
     // Android draws edge to edge and no longer resizes for the keyboard, so both platforms pad.
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-bottom}
+      keyboardVerticalOffset={y - bottom}
       style={[styles.screen, { paddingTop: top }]}
     >
       {children}

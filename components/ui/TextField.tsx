@@ -34,6 +34,7 @@ export function TextField({
           aria-label={label}
           aria-invalid={!!problem}
           keyboardAppearance="dark"
+          inputAccessoryViewButtonLabel={wording.t('common.done')}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={TONES.secondary}
           style={[

@@ -17,6 +17,7 @@ export const common: typeof japanese = {
   common: {
     back: 'Back',
     close: 'Close',
+    done: 'Done',
     cancel: 'Cancel',
     save: 'Save',
     saved: 'Saved',

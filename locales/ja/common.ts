@@ -15,6 +15,7 @@ export const common = {
   common: {
     back: '戻る',
     close: '閉じる',
+    done: '完了',
     cancel: 'キャンセル',
     save: '保存',
     saved: '保存しました',
