@@ -103,6 +103,14 @@ function cellOf({ strokes, ...box }: Cluster, surface: Surface | undefined): Cel
   return { ...box, glyphs, square: isOnSquare ? surface : null };
 }
 
+/** Each piece of a dashed border would be read as a 1. */
+function isDashOfBorder(cell: Cell, cells: readonly Cell[]): boolean {
+  const isThin = (box: Box): boolean => widthOf(box) <= THICKEST_BAR && !isBar(box);
+  const continues = (other: Cell): boolean =>
+    other !== cell && isThin(other) && gapX(cell, other) < 0 && gapY(cell, other) <= heightOf(cell);
+  return isThin(cell) && !cell.square && cells.some(continues);
+}
+
 export function findCells(bitmap: Bitmap): Sheet {
   const surfaceMap = findSurfaces(bitmap);
   const inkMap = extractInk(bitmap, surfaceMap);
@@ -113,5 +121,6 @@ export function findCells(bitmap: Bitmap): Sheet {
     ),
   );
   // Half a line of text, cut by the edge of the image, would be read as other characters.
-  return { inkMap, cells: cells.filter(({ top, bottom }) => top > 0 && bottom < bitmap.height) };
+  const whole = cells.filter(({ top, bottom }) => top > 0 && bottom < bitmap.height);
+  return { inkMap, cells: whole.filter((cell) => !isDashOfBorder(cell, whole)) };
 }

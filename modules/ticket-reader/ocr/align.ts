@@ -55,6 +55,8 @@ const COST = {
   joinedScripts: 0.9,
 };
 
+export const POOR_PAIRING_COST = 0.6;
+
 function sizeCost(text: string, glyphs: Glyph[], lineHeight: number): number {
   const box = boxAround(glyphs);
   const height = Math.max(heightOf(box), SHORTEST_CHARACTER * lineHeight);

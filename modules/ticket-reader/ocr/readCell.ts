@@ -1,24 +1,19 @@
-import { boxAround, centreY, heightOf, widthOf, type Box } from '../geometry';
+import { boxAround, type Box } from '../geometry';
 import type { Cell, Glyph } from '../image/cells';
 import { runsOf } from '../lists';
 import type { PlacedText } from '../placedText';
-import { align, type Pairing } from './align';
+import { POOR_PAIRING_COST, type Pairing } from './align';
 import { FRAMINGS, type Lens } from './lens';
+import { isPartOfNumber, looksNumeric } from './numberParts';
 import { readNumber } from './numbers';
 import { signOf } from './signs';
 import { digitBand } from './spelling';
-import { bestWording, holdsWord, nonsenseIn, SHAPED_LIKE_DIGITS } from './wording';
+import { bestWording, holdsWord } from './wording';
 
 const UNREAD = '?';
 
-const NUMBER_CHARACTERS = /^[\dA-Za-z,.\-=/:>+%\\¥]+$|^(1\]|\]1)$/;
-const LATIN_WORDS = /B[O0]X|HIT|WIN|(?<!\d)[FG][1-3IP]|No|X|(?![A-Z]*pt)[A-Z]{4,}|.(?=級)/gi;
-
-/** In heights of a digit. */
-const BAND_TOLERANCE = 0.09;
-const WIDEST_DIGIT = 0.95;
-
-const POOR_PAIRING_COST = 0.6;
+/** No digit of a number lies beyond one of these. */
+const ENDS_NUMBER = /[:¥\\tR]/;
 
 const glyphsOf = (parts: readonly Pairing[]): Glyph[] => parts.flatMap(({ glyphs }) => glyphs);
 
@@ -29,47 +24,13 @@ function bandOf(pairings: readonly Pairing[]): Box {
   return digitBand(glyphsOf(digits.length > 0 ? digits : pairings));
 }
 
-function looksLikeDigit(glyph: Glyph, band: Box): boolean {
-  // It may be taller than the others, as an amount is often set larger than its neighbours.
-  const offset = Math.max(glyph.top - band.top, Math.abs(glyph.bottom - band.bottom));
-  return (
-    glyph.strokes.length === 1 &&
-    offset <= BAND_TOLERANCE * heightOf(band) &&
-    widthOf(glyph) <= WIDEST_DIGIT * heightOf(glyph)
-  );
-}
-
-const looksNumeric = (glyphs: readonly Glyph[], band: Box, { inkMap }: Lens): boolean =>
-  glyphs.every((glyph) => looksLikeDigit(glyph, band) || signOf(glyph, band, inkMap) !== null);
-
-/** The pairings that are part of a number, also where the engine saw kana in them or nothing. */
-function numberParts(
-  text: string,
-  pairings: Pairing[],
-  isNonsense: boolean[],
-  lens: Lens,
-): Set<Pairing> {
-  const outsideWords = text.replace(LATIN_WORDS, (word) => ' '.repeat(word.length));
-  const band = bandOf(pairings);
-  return new Set(
-    pairings.filter((part) => {
-      if (NUMBER_CHARACTERS.test(part.text)) return outsideWords[part.index] !== ' ';
-      const isLow = part.glyphs.length > 0 && part.glyphs.every(({ top }) => top > centreY(band));
-      const isUnread =
-        isLow ||
-        part.text === '' ||
-        (isNonsense[part.index] && !SHAPED_LIKE_DIGITS.test(part.text));
-      return isUnread && looksNumeric(part.glyphs, band, lens);
-    }),
-  );
-}
-
 /** Whether a digit at one end of a number may have been paired with the word beside it. */
-function mayHaveLostDigit(end: Pairing, neighbour: Pairing | undefined): boolean {
-  if (!neighbour || /[:¥\\tR]/.test(end.text)) return false;
+function mayHaveLostDigit(end: Pairing, neighbour: Pairing | undefined, { inkMap }: Lens): boolean {
+  if (!neighbour || ENDS_NUMBER.test(end.text)) return false;
+  const { glyphs, cost } = neighbour;
+  const nonSigns = glyphs.filter((glyph) => signOf(glyph, boxAround(glyphs), inkMap) === null);
   const isUnplaced = end.glyphs.length === 0 && /\d/.test(end.text);
-  const isCrowded = neighbour.glyphs.length > 1;
-  return isCrowded && neighbour.cost + (isUnplaced ? end.cost : 0) > POOR_PAIRING_COST;
+  return nonSigns.length > 1 && cost + (isUnplaced ? end.cost : 0) > POOR_PAIRING_COST;
 }
 
 function asWord(run: Pairing[]): PlacedText[] {
@@ -87,31 +48,36 @@ function asWord(run: Pairing[]): PlacedText[] {
     }));
 }
 
+function asNumber(run: Pairing[], band: Box, isCut: boolean, lens: Lens): PlacedText[] {
+  const glyphs = glyphsOf(run);
+  // A divider differs from a 1 only in being taller than the other digits of its cell.
+  if (glyphs.length === 1 && signOf(glyphs[0], band, lens.inkMap) === '|') {
+    return [{ ...boxAround(glyphs), text: '|', isDoubtful: false }];
+  }
+  const number = readNumber(glyphs, textOf(run), lens);
+  const onlyLookedNumeric = number.isDoubtful && !/[\dO]/.test(textOf(run));
+  return onlyLookedNumeric ? asWord(run) : [{ ...number, isDoubtful: number.isDoubtful || isCut }];
+}
+
 /** Reads a cell as Japanese, then each of its numbers again on its own. */
 export function readCell(cell: Cell, lens: Lens): PlacedText[] {
   const first = lens.readJapanese(cell, FRAMINGS[0]);
-  if (looksNumeric(cell.glyphs, digitBand(cell.glyphs), lens) && !holdsWord(first.text)) {
+  if (looksNumeric(cell.glyphs, digitBand(cell.glyphs), lens.inkMap) && !holdsWord(first.text)) {
     return [readNumber(cell.glyphs, first.text, lens)];
   }
 
   const wording = bestWording(cell, first, lens);
-  const isNonsense = nonsenseIn(wording);
-  const pairings = align(wording, cell.glyphs, isNonsense).filter(
-    ({ glyphs, index }) => glyphs.length > 0 || !isNonsense[index],
+  const { pairings } = wording;
+  const band = bandOf(pairings);
+  const numeric = new Set(
+    pairings.filter((part) => isPartOfNumber(part, wording, band, lens.inkMap)),
   );
-  const numeric = numberParts(wording, pairings, isNonsense, lens);
   const runs = runsOf(pairings, ([head], part) => numeric.has(head) === numeric.has(part));
   return runs.flatMap((run, i) => {
     if (!numeric.has(run[0]) || glyphsOf(run).length === 0) return asWord(run);
-    const [glyph, ...more] = glyphsOf(run);
-    if (more.length === 0 && signOf(glyph, bandOf(pairings), lens.inkMap) === '|') {
-      return { ...boxAround([glyph]), text: '|', isDoubtful: false };
-    }
-    const number = readNumber(glyphsOf(run), textOf(run), lens);
-    if (number.isDoubtful && !/[\dO]/.test(textOf(run))) return asWord(run);
     const isCut =
-      mayHaveLostDigit(run[0], runs[i - 1]?.at(-1)) ||
-      mayHaveLostDigit(run[run.length - 1], runs[i + 1]?.[0]);
-    return { ...number, isDoubtful: number.isDoubtful || isCut };
+      mayHaveLostDigit(run[0], runs[i - 1]?.slice(-1)[0], lens) ||
+      mayHaveLostDigit(run[run.length - 1], runs[i + 1]?.[0], lens);
+    return asNumber(run, band, isCut, lens);
   });
 }

@@ -41,6 +41,12 @@ function readPlainCell(cell: Cell, lens: Lens): PlacedText[] {
   return heightOf(cell) < SMALLEST_TEXT ? [] : readCell(cell, lens);
 }
 
+/** A table that scrolls sideways may have more digits beyond the edge of the image. */
+function doubtedAtSide(read: PlacedText, imageWidth: number): PlacedText {
+  const isCut = (read.left === 0 || read.right === imageWidth) && /\d/.test(read.text);
+  return isCut ? { ...read, isDoubtful: true } : read;
+}
+
 export async function readSheet(
   { inkMap, cells }: Sheet,
   engine: Engine,
@@ -52,7 +58,7 @@ export async function readSheet(
   for (const cell of cells) {
     await heartbeat();
     if (cell.square) squares.push(...readSquare(cell, cell.square, lens));
-    else plain.push(...readPlainCell(cell, lens));
+    else plain.push(...readPlainCell(cell, lens).map((read) => doubtedAtSide(read, inkMap.width)));
   }
   return [...plain, ...checkedByColour(squares)];
 }

@@ -72,7 +72,7 @@ export function signOf(glyph: Glyph, digits: Box, inkMap: InkMap): string | null
     return glyph.bottom > digits.bottom + COMMA_TAIL * height ? ',' : '.';
   }
   if (strokes.every(isBar)) return ['-', '='][strokes.length - 1] ?? null;
-  if (strokes.every(isPoint)) return [',', ':'][strokes.length - 1] ?? null;
+  if (strokes.every(isPoint)) return ['・', ':'][strokes.length - 1] ?? null;
 
   const shape = shapeOf(glyph, inkMap);
   if (isSlash(shape.filter((row) => row.length > 0))) return '/';

@@ -34,6 +34,8 @@ const LOOKALIKES: [RegExp, string][] = [
   [/→/g, '>'],
 ];
 
+const SIGN_READ_TWICE = /[,.]{2}|\/7\d\d/;
+
 /** Sizes in heights of a digit. */
 const SHORTEST_DIGIT = 0.62;
 const USUAL_WIDTH = 0.62;
@@ -76,7 +78,7 @@ export function figuresOf(glyphs: readonly Glyph[], inkMap: InkMap): Figure[] {
   }));
 }
 
-export const withoutSigns = (text: string): string => text.replace(/[ ,.\-=/:>+|]/g, '');
+export const withoutSigns = (text: string): string => text.replace(/[ ,.・\-=/:>+|]/g, '');
 
 /** The reading's character for each figure, when they can be told apart one by one. */
 function placed(reading: string, figures: readonly Figure[]): string[] | null {
@@ -104,7 +106,7 @@ function fitsTouching(reading: string, figures: readonly Figure[]): boolean {
   const wide = figures.filter(({ sign, width }) => sign === null && width > WIDEST_DIGIT);
   const room = sumOf(wide, ({ width }) => Math.floor(width / USUAL_WIDTH));
   const extra = reading.length - figures.length;
-  return extra > 0 && extra <= room && !/[,.]{2}|\/7\d\d/.test(reading);
+  return extra > 0 && extra <= room && !SIGN_READ_TWICE.test(reading);
 }
 
 /** A reading with the signs and spaces that the shapes show, or null if the shapes refute it. */

@@ -1,14 +1,15 @@
-import type { Box } from '../geometry';
+import type { Cell } from '../image/cells';
 import { leastBy } from '../lists';
 import { scanText } from '../parse/scan';
 import type { Kind } from '../parse/token';
+import { align, POOR_PAIRING_COST, type Pairing } from './align';
 import type { Recognition } from './engine';
 import { FRAMINGS, type Lens } from './lens';
 
 const SURE_CONFIDENCE = 92;
 const FAIR_CONFIDENCE = 50;
-/** How much confidence a reading loses for each character that makes no sense. */
-const NONSENSE_PENALTY = 25;
+/** How much confidence a reading loses for each flaw. */
+const FLAW_PENALTY = 25;
 
 const MISREAD_COMMA = /(?<=\d)[,.、。;)]+(?=\d{3})/g;
 
@@ -23,20 +24,36 @@ export function nonsenseIn(text: string): boolean[] {
   return isNonsense;
 }
 
-const nonsenseWordLength = (text: string): number =>
-  nonsenseIn(text).filter((isNonsense, i) => isNonsense && /[^!-~・円]/.test(text[i])).length;
+/** A cell as it was read in Japanese. */
+export interface Wording extends Recognition {
+  isNonsense: boolean[];
+  pairings: Pairing[];
+  /** How many characters make no sense, and how many glyphs were left unread. */
+  flaws: number;
+}
+
+function wordingOf({ text: read, confidence }: Recognition, { glyphs }: Cell): Wording {
+  const text = read.replace(MISREAD_COMMA, ',');
+  const isNonsense = nonsenseIn(text);
+  const pairings = align(text, glyphs, isNonsense).filter(
+    (part) => part.glyphs.length > 0 || !isNonsense[part.index],
+  );
+  const senseless = isNonsense.filter((isSo, i) => isSo && /[^!-~・円]/.test(text[i]));
+  const unread = pairings.filter((part) => part.text === '' && part.cost > POOR_PAIRING_COST);
+  return { text, confidence, isNonsense, pairings, flaws: senseless.length + unread.length };
+}
 
 /** Reads again until the words make sense, or the engine is sure of ones that the parser lacks. */
-export function bestWording(cell: Box, first: Recognition, lens: Lens): string {
-  const readings = [first];
+export function bestWording(cell: Cell, first: Recognition, lens: Lens): Wording {
+  const wordings = [wordingOf(first, cell)];
   for (const framing of FRAMINGS.slice(1)) {
-    const [{ text, confidence }] = readings;
-    if (confidence >= (nonsenseWordLength(text) === 0 ? FAIR_CONFIDENCE : SURE_CONFIDENCE)) break;
-    readings.unshift(lens.readJapanese(cell, framing));
+    const [{ flaws, confidence }] = wordings;
+    if (confidence >= (flaws === 0 ? FAIR_CONFIDENCE : SURE_CONFIDENCE)) break;
+    wordings.unshift(wordingOf(lens.readJapanese(cell, framing), cell));
   }
-  const costOf = ({ text, confidence }: Recognition): number =>
-    NONSENSE_PENALTY * nonsenseWordLength(text) - confidence;
-  return (leastBy(readings, costOf) ?? first).text.replace(MISREAD_COMMA, ',');
+  return (
+    leastBy(wordings, ({ flaws, confidence }) => FLAW_PENALTY * flaws - confidence) ?? wordings[0]
+  );
 }
 
 export const SHAPED_LIKE_DIGITS = /[円月日目()【】[]/;

@@ -1,5 +1,16 @@
 import { bitmapOf, type Bitmap } from '../image/bitmap';
 
+/** Where a PNG file keeps these, in bytes from its start. */
+const PNG = { width: 16, height: 20, end: 24 };
+const PNG_SIGNATURE = 0x89504e47;
+
+/** A small PNG file can be so many pixels that the browser will not load it to tell its size. */
+export async function pixelsInPng(file: Blob): Promise<number> {
+  const header = new DataView(await file.slice(0, PNG.end).arrayBuffer());
+  const isPng = header.byteLength === PNG.end && header.getUint32(0) === PNG_SIGNATURE;
+  return isPng ? header.getUint32(PNG.width) * header.getUint32(PNG.height) : 0;
+}
+
 /** Null when the file is no image. Loading reads its size, and leaves decoding for drawing. */
 export function loadPicture(url: string): Promise<HTMLImageElement | null> {
   return new Promise((resolve) => {

@@ -10,11 +10,23 @@ function withRaceDays(screen: readonly Token[]): Token[] {
   return screen.map((token) => (token.kind === 'boughtOn' ? { ...token, kind } : token));
 }
 
-/** An unlabelled +1,500 is a payout on a screen that shows losses without a minus, else maybe a profit. */
+const showsLoss = (screen: readonly Token[]): boolean =>
+  ofKind(screen, 'amount', 'payout', 'status').some(({ value }) => ['0', 'miss'].includes(value));
+
+/** A dash means pending, unless it is all that the screen shows for tickets that did not hit. */
+function withDoubtedDashes(screen: readonly Token[]): Token[] {
+  const payouts = ofKind(screen, 'payout');
+  const dashes = payouts.filter(({ value }) => /^[-ー一]\D*$/.test(value));
+  const mayBeLosses = !showsLoss(screen) && dashes.length > 1 && dashes.length < payouts.length;
+  return screen.map((token) =>
+    mayBeLosses && dashes.includes(token) ? { ...token, isDoubtful: true } : token,
+  );
+}
+
+/** An unlabelled +1,500 may be a profit, unless the screen shows its losses without a minus. */
 function withoutPlusSigns(screen: readonly Token[]): Token[] {
-  const values = ofKind(screen, 'amount', 'status').map(({ value }) => value);
-  const showsLoss = values.includes('0') || values.includes('miss');
-  const mayBeProfit = !showsLoss || values.some((value) => value.startsWith('-'));
+  const showsMinus = ofKind(screen, 'amount').some(({ value }) => value.startsWith('-'));
+  const mayBeProfit = showsMinus || !showsLoss(screen);
   return screen.map((token) => {
     if (!token.value.startsWith('+')) return token;
     const isDoubtful = token.isDoubtful || (token.kind === 'amount' && mayBeProfit);
@@ -33,4 +45,4 @@ function withoutTopMatter(screen: readonly Token[]): Token[] {
 
 /** Settles what only the screen as a whole can tell. */
 export const applyConventions = (screen: readonly Token[]): Token[] =>
-  withoutPlusSigns(withoutTopMatter(withRaceDays(screen)));
+  withDoubtedDashes(withoutPlusSigns(withoutTopMatter(withRaceDays(screen))));

@@ -15,9 +15,14 @@ function takesPlaceOf(heading: Token, token: Token, screen: readonly Token[]): b
   const line = lineOf(token, screen);
   const isMisreadDate = token.kind === 'unknown' && /[年月]/.test(token.value) && line.length > 1;
   if (heading.kind === 'date' && isMisreadDate) return true;
-  return ofKind(lineOf(heading, screen), ...HEADING_KINDS, 'label', 'stake').some(
-    ({ kind, value }) =>
-      ofKind(line, kind).some((other) => kind !== 'label' || other.value === value),
+  const isLabelled = ofKind(line, 'label').some(({ value }) => value === heading.kind);
+  const companions = ofKind(
+    lineOf(heading, screen),
+    ...HEADING_KINDS,
+    ...(heading.kind === 'betType' ? ['picks' as const] : []),
+  );
+  return (
+    (isLabelled && token.kind !== 'label') || companions.some(({ kind }) => hasKind(line, kind))
   );
 }
 
@@ -44,6 +49,7 @@ export function headingsOf(groups: readonly Token[][], screen: readonly Token[])
     const headings: Headings = {};
     const [money] = ofKind(group, 'stake', 'amount');
     for (const kind of HEADING_KINDS) {
+      // Race numbers start anew at each venue.
       const earlier = kind === 'race' && hasKind(group, 'venue') ? undefined : passedOn[kind];
       const heading = ownHeading(group, kind) ?? (earlier && inherited(earlier, group, screen));
       const isFooter = heading && money && heading.line > money.line;

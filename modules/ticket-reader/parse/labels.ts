@@ -1,8 +1,7 @@
 import { boxAround, centreX, gapX, gapY, heightOf } from '../geometry';
 import { leastBy, runsOf } from '../lists';
-import { matchWords } from './matchWords';
+import { readInContext } from './context';
 import { hasKind, ofKind, type Kind, type Role, type Token } from './token';
-import { VENUE_WORDS } from './words';
 
 /** The roles that a label can give to each kind of value. */
 const ROLES: Partial<Record<Kind, readonly Role[]>> = {
@@ -105,25 +104,6 @@ function labelLine(
   });
 }
 
-/** Half of a two-character name is evidence enough only where a venue is due. */
-function withMisreadVenue(token: Token, i: number, line: readonly Token[]): Token {
-  const standsBeforeRace =
-    token.kind === 'unknown' && line[i + 1]?.kind === 'race' && !hasKind(line, 'venue');
-  if (token.kind !== 'venue' && !standsBeforeRace) return token;
-  const [match] = matchWords(token.value, VENUE_WORDS, () => 1);
-  if (!match) return { ...token, kind: 'unknown' };
-  const isDoubtful = token.isDoubtful || match.value !== token.value;
-  return { ...token, kind: 'venue', value: match.value, isDoubtful };
-}
-
-/** Several bet types, statuses or dates side by side are a filter, and belong to no ticket. */
-function withoutFilters(line: readonly Token[]): Token[] {
-  const isChoice = (kind: Kind): boolean =>
-    new Set(ofKind(line, kind).map(({ value }) => value)).size > 1;
-  const filters = (['betType', 'status', 'date', 'venue'] as Kind[]).filter(isChoice);
-  return hasKind(line, 'picks') ? [...line] : line.filter(({ kind }) => !filters.includes(kind));
-}
-
 /** Gives each value the role of the label before it, or else of the heading over its column. */
 export function applyLabels(lines: readonly Token[][]): Token[] {
   const screen: Token[] = [];
@@ -135,7 +115,7 @@ export function applyLabels(lines: readonly Token[][]): Token[] {
       headings = [...(followsHeading ? headings : []), ...columnsOf(line)];
       screen.push(...ofKind(line, 'label', 'unknown'));
     } else {
-      screen.push(...withoutFilters(labelLine(line, headings, screen).map(withMisreadVenue)));
+      screen.push(...readInContext(labelLine(line, headings, screen)));
       if (!headsTable(headings)) headings = [];
     }
     followsHeading = isHeading;

@@ -2,7 +2,7 @@ import { sumOf } from '@/domain/lists';
 import { MAX_STAKE, STAKE_UNIT, type Yen } from '@/domain/money';
 import { parseYen } from '@/domain/parse/amount';
 import type { PickedLine } from './picks';
-import { findingOf, hasKind, ofKind, type Finding, type Token } from './token';
+import { hasKind, ofKind, type Finding, type Token } from './token';
 
 export interface StakeReading extends Finding<Yen | null> {
   /** For each combination of each line, when the lines show their own stakes. */
@@ -38,27 +38,38 @@ function stakeOfLines(amounts: Token[], counts: number[], total: Token | undefin
   };
 }
 
+/** The whole stake and the stake for each combination, as far as the ticket shows them. */
+function stakeTokens(group: readonly Token[], count: number): { whole?: Token; each?: Token } {
+  const [labelled] = ofKind(group, 'stake');
+  const [each] = ofKind(group, 'unitStake');
+  const [unlabelled] = ofKind(group, 'amount');
+  const sum = labelled ?? ofKind(group, 'stakeTotal')[0];
+  if (!each && sum && unlabelled && yenOf(unlabelled) * count === yenOf(sum)) {
+    return { whole: sum, each: unlabelled };
+  }
+  return { whole: labelled ?? ofKind(group, 'stakeTotal', 'amount')[0], each };
+}
+
+/** Whether another amount has as good a claim. Of two without labels, the second is the payout. */
+function hasRival(whole: Token, group: readonly Token[]): boolean {
+  const alike = ofKind(group, whole.kind);
+  if (whole.kind === 'amount') return alike.length > (hasKind(group, 'payout') ? 1 : 2);
+  return whole.kind === 'stake' && alike.some(({ value }) => value !== whole.value);
+}
+
 function sharedStake(group: readonly Token[], count: number): StakeReading {
-  const [labelled, ...others] = ofKind(group, 'stake');
-  const [total] = ofKind(group, 'stakeTotal');
-  const [loose] = ofKind(group, 'amount');
-  const isLooseForEach =
-    loose && (labelled ?? total) && yenOf(loose) * count === yenOf(labelled ?? total);
-  const unit = ofKind(group, 'unitStake')[0] ?? (isLooseForEach ? loose : undefined);
-  const stated = labelled ?? (isLooseForEach ? total : ofKind(group, 'stakeTotal', 'amount')[0]);
-  const product = unit && (yenOf(unit) * count || null);
-  const { value, isDoubtful } =
-    stated || !unit ? findingOf(stated, parseYen) : { ...unit, value: product };
-  const isConfirmed = stated && product === value;
-  const unlabelled = ofKind(group, 'amount').length - (hasKind(group, 'payout') ? 0 : 1);
-  const hasRival =
-    stated === loose ? unlabelled > 1 : others.some((other) => yenOf(other) !== value);
+  const { whole, each } = stakeTokens(group, count);
+  const sources = [whole, each].filter((token) => token !== undefined);
+  const product = (each && yenOf(each) * count) || null;
+  const value = whole ? parseYen(whole.value) : product;
+  const confirmEachOther = sources.length === 2 && product === value;
+  const isMisread = !confirmEachOther && sources.some(({ isDoubtful }) => isDoubtful);
   return {
     value,
-    isDoubtful: !isStake(value) || hasRival || (isDoubtful && !isConfirmed),
+    isDoubtful: !isStake(value) || isMisread || (whole !== undefined && hasRival(whole, group)),
     lineStakes: null,
-    fitsPicks: value !== null && isStake(value / count) && (!unit || product === value),
-    sources: [stated, unit].filter(Boolean),
+    fitsPicks: value !== null && isStake(value / count) && (!each || product === value),
+    sources,
   };
 }
 

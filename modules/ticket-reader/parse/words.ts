@@ -27,13 +27,13 @@ const LABELS: Record<Role, string> = {
   betType: '賭式 式別 勝式 券種 賭け式 種別 種類',
   picks: '組番 買い目 買目 組合せ 組み合わせ 車番 投票内容 購入内容',
   count: '点数 組数 購入点数 投票点数',
-  unitStake: '各 単価 1点あたり 1点当たり 1点金額 × @',
+  unitStake: '各 各組 単価 1点あたり 1点当たり 1点金額 × @',
   stake: `${BUYING} ${joined(BUYING, MONEY)} 金額 賭け金 賭金 掛金 投資 投資額 使用ポイント 利用ポイント 支払 支払い ベット`,
   payout: `${PAYING} ${joined(`${PAYING} 的中 獲得 受取 回収`, MONEY)} 回収 受取`,
   stakeTotal: `合計 小計 総額 計 合計金額 ${joined(`${BUYING} 購入金額 投票金額`, SUM)} ${joined('合計 総', joined(BUYING, MONEY))} 合計購入 合計投票`,
   payoutTotal: `${joined(`${PAYING} 払戻金 払戻金額`, SUM)} ${joined('合計払戻 総払戻', MONEY)} 合計払戻 総払戻`,
   result: '結果 着順 レース結果 確定着順 的中組番 的中目 出目',
-  ignored: `収支 損益 残高 回収率 的中率 オッズ 倍率 受付番号 番号 NO 期間 入金 還元 付与 購入可能額 購入限度額 ${joined('想定 予想', '払戻 払戻金 払戻額 払戻金額 配当')}`,
+  ignored: `収支 損益 残高 回収率 的中率 オッズ 倍率 受付番号 番号 NO 期間 入金 還元 付与 ${joined('還元 付与 保有', 'ポイント')} 購入可能額 購入限度額 ${joined('想定 予想', '払戻 払戻金 払戻額 払戻金額 配当')}`,
 };
 
 export const STATUSES = {
@@ -54,7 +54,7 @@ const PLACES = { axis: '軸', rest: '相手' };
 
 const ASIDES = [
   ...Object.values(VOCABULARY.ja.session),
-  joined(BUYING, '履歴 照会'),
+  joined(BUYING, '履歴 照会 する しま を 方法 完了'),
   '確定 発走 締切 受付 すべて 初日 最終日 予選 準決勝 決勝 詳細',
 ];
 

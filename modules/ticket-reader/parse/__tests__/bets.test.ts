@@ -19,6 +19,13 @@ describe('picks', () => {
     });
   });
 
+  it('multiplies a stake that is shown only for each combination', () => {
+    expect(ticket('2車単 1-23  200円 × 2点  払戻 0円')).toMatchObject({
+      stakeYen: 400,
+      flagged: [],
+    });
+  });
+
   it('keeps the stake of each line', () => {
     const row = ticket(`
       3連単

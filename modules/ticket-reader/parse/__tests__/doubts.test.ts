@@ -37,6 +37,15 @@ it.each([
   expect(ticket(`2車単 1-2  購入 100円  ${outcome}`).flagged).toEqual(['payoutYen']);
 });
 
+it('flags dashes on a screen that may use them for losses', () => {
+  const rows = rowsOn(`
+    12/5 玉野 9R
+    2車単 1-2  購入 100円  払戻 -
+    2車単 1-3  購入 100円  払戻 450円
+    2車単 1-4  購入 100円  払戻 -`);
+  expect(rows.map(({ flagged }) => flagged)).toEqual([['payoutYen'], [], ['payoutYen']]);
+});
+
 it('flags a payout that several tickets share', () => {
   const rows = rowsOn(`
     12/5 玉野 9R
