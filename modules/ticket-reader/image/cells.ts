@@ -3,7 +3,7 @@ import { boxAround, gapX, gapY, heightOf, leftToRight, widthOf, type Box } from 
 import { runsOf } from '../lists';
 import { SOLID_INK, type Bitmap, type InkMap } from './bitmap';
 import { extractInk, LONGEST_DASH } from './ink';
-import { forEachRegion } from './regions';
+import { boxOfPixels, forEachRegion } from './regions';
 import { findSurfaces, NO_SURFACE, type Surface } from './surfaces';
 
 /** Strokes that share a stretch of the line: a digit, a sign, a kanji or one side of it. */
@@ -37,6 +37,7 @@ const WIDEST_GAP = 0.75;
 const WIDEST_GAP_BESIDE_ONE = 1.1;
 
 const LEVEL_PIXELS = 3;
+const DIGIT_ASPECT = 0.75;
 const BAR_ASPECT = 1.6;
 const THICKEST_BAR = 10;
 const WIDEST_SQUARE_ASPECT = 1.7;
@@ -48,14 +49,31 @@ export const isBar = (box: Box): boolean =>
   widthOf(box) <= LONGEST_DASH &&
   heightOf(box) <= THICKEST_BAR;
 
+/** Faint ink is a hairline in something as narrow as one digit, and else a blur between two. */
+function strokePixels(inkMap: InkMap): Uint8Array {
+  const { ink } = inkMap;
+  const isInStroke = new Uint8Array(ink.length);
+  const isInked = (pixel: number): boolean => ink[pixel] > 0;
+  forEachRegion(inkMap, isInked, isInked, (region) => {
+    const isOneDigit = widthOf(region) <= DIGIT_ASPECT * heightOf(region);
+    for (const pixel of region.pixels) {
+      isInStroke[pixel] = Number(isOneDigit || ink[pixel] >= SOLID_INK);
+    }
+  });
+  return isInStroke;
+}
+
 function findStrokes(inkMap: InkMap, surfaceAt: Int32Array): Stroke[] {
+  const { width, ink } = inkMap;
   const strokes: Stroke[] = [];
-  const isSolid = (pixel: number): boolean => inkMap.ink[pixel] >= SOLID_INK;
-  forEachRegion(inkMap, isSolid, isSolid, ({ pixels, ...box }) => {
-    if (pixels.length < SMALLEST_STROKE_PIXELS) return;
-    let beside = pixels[0];
+  const mask = strokePixels(inkMap);
+  const isInStroke = (pixel: number): boolean => mask[pixel] === 1;
+  forEachRegion(inkMap, isInStroke, isInStroke, ({ pixels }) => {
+    const solid = pixels.filter((pixel) => ink[pixel] >= SOLID_INK);
+    if (solid.length < SMALLEST_STROKE_PIXELS) return;
+    let beside = solid[0];
     while (surfaceAt[beside] === NO_SURFACE) beside++;
-    strokes.push({ ...box, surface: surfaceAt[beside] });
+    strokes.push({ ...boxOfPixels(solid, width), surface: surfaceAt[beside] });
   });
   return strokes;
 }

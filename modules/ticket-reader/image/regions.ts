@@ -6,6 +6,23 @@ export interface Region extends Box {
   pixels: Int32Array;
 }
 
+export function boxOfPixels(pixels: Int32Array, imageWidth: number): Box {
+  let [left, right, first, last] = [imageWidth, 0, pixels[0], pixels[0]];
+  for (let i = 0; i < pixels.length; i++) {
+    const x = pixels[i] % imageWidth;
+    left = Math.min(left, x);
+    right = Math.max(right, x + 1);
+    first = Math.min(first, pixels[i]);
+    last = Math.max(last, pixels[i]);
+  }
+  return {
+    left,
+    right,
+    top: Math.floor(first / imageWidth),
+    bottom: Math.floor(last / imageWidth) + 1,
+  };
+}
+
 /** Grows a region from each seed that none has reached, over the neighbours that join it. */
 export function forEachRegion(
   { width, height }: Size,
@@ -24,24 +41,19 @@ export function forEachRegion(
   }
 
   function grow(seed: number): Region {
-    const box = { left: width, top: height, right: 0, bottom: 0 };
     isTaken[seed] = 1;
     queue[0] = seed;
     length = 1;
     for (let next = 0; next < length; next++) {
       const pixel = queue[next];
       const x = pixel % width;
-      const y = (pixel - x) / width;
-      box.left = Math.min(box.left, x);
-      box.top = Math.min(box.top, y);
-      box.right = Math.max(box.right, x + 1);
-      box.bottom = Math.max(box.bottom, y + 1);
       if (x > 0) reach(pixel - 1, pixel);
       if (x < width - 1) reach(pixel + 1, pixel);
-      if (y > 0) reach(pixel - width, pixel);
-      if (y < height - 1) reach(pixel + width, pixel);
+      if (pixel >= width) reach(pixel - width, pixel);
+      if (pixel + width < queue.length) reach(pixel + width, pixel);
     }
-    return { ...box, pixels: queue.subarray(0, length) };
+    const pixels = queue.subarray(0, length);
+    return { ...boxOfPixels(pixels, width), pixels };
   }
 
   for (let pixel = 0; pixel < isTaken.length; pixel++) {

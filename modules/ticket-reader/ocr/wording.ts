@@ -11,6 +11,7 @@ const FAIR_CONFIDENCE = 50;
 /** How much confidence a reading loses for each flaw. */
 const FLAW_PENALTY = 25;
 
+const MISREAD_ZERO = /\(\)/g;
 const MISREAD_COMMA = /(?<=\d)[,.、。;)]+(?=\d{3})/g;
 
 const WORD_KINDS: readonly Kind[] = ['venue', 'betType', 'label', 'status', 'mode'];
@@ -33,7 +34,7 @@ export interface Wording extends Recognition {
 }
 
 function wordingOf({ text: read, confidence }: Recognition, { glyphs }: Cell): Wording {
-  const text = read.replace(MISREAD_COMMA, ',');
+  const text = read.replace(MISREAD_ZERO, '0').replace(MISREAD_COMMA, ',');
   const isNonsense = nonsenseIn(text);
   const pairings = align(text, glyphs, isNonsense).filter(
     (part) => part.glyphs.length > 0 || !isNonsense[part.index],

@@ -1,13 +1,13 @@
 import type { Span } from './matchWords';
 import type { Kind } from './token';
 
-const BROKEN_OFF = /[\d,.?]$|\d[,./()]{1,2}$/;
+const BROKEN_OFF = /[\d,.?]$|\d[,.:/()]{1,2}$/;
 
 /** What, just before and just after each kind of number, looks like more of it. */
 const MORE_OF: Partial<Record<Kind, { before: RegExp; after: RegExp }>> = {
-  date: { before: BROKEN_OFF, after: /^ ?\d$|^\d(?!\d?:)/ },
+  date: { before: BROKEN_OFF, after: /^ ?\d$|^[.:]?\d(?!\d?:)/ },
   race: { before: /[\d?]$/, after: /^\d/ },
-  amount: { before: BROKEN_OFF, after: /^[,.・)]{0,2}\d/ },
+  amount: { before: BROKEN_OFF, after: /^[,.:・)]{0,2}\d/ },
   picks: { before: BROKEN_OFF, after: /^[,.・)]{1,2}\d/ },
 };
 
