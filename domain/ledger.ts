@@ -63,6 +63,17 @@ export const spanOf = (tickets: Tickets, period: Period): [start: number, end: n
 export const ticketsIn = (tickets: Tickets, period: Period): Tickets =>
   tickets.slice(...spanOf(tickets, period));
 
+/** Tickets are on one race only when date, venue and race number are all set and equal. */
+export const ticketsOfRace = (
+  tickets: Tickets,
+  { date, venueId, raceNo }: Pick<Ticket, 'date' | 'venueId' | 'raceNo'>,
+): Tickets =>
+  date && venueId && raceNo
+    ? ticketsIn(tickets, date).filter(
+        (ticket) => ticket.venueId === venueId && ticket.raceNo === raceNo,
+      )
+    : [];
+
 /** Enough to find a ticket without reading the whole ledger. */
 export type TicketRef = Pick<Ticket, 'id' | 'date'>;
 

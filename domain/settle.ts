@@ -77,7 +77,7 @@ export function settleByResult(
   return {
     status: isRefund ? 'refunded' : 'settled',
     payoutYen,
-    hit: hits.length > 0,
+    hit: hits.length > 0 && payoutYen > 0,
     result: { ...result, odds: Object.fromEntries(paid.map(({ id }) => [id, result.odds[id]])) },
   };
 }

@@ -101,13 +101,6 @@ export function outcomeOf({ status, hit, payoutYen, stakeYen }: TicketEntry): Ou
 export const profitOf = ({ payoutYen, stakeYen }: TicketEntry): Yen | null =>
   payoutYen === null ? null : payoutYen - stakeYen;
 
-export const isSameRace = (a: Purchase, b: Purchase): boolean =>
-  a.venueId !== null &&
-  a.raceNo !== null &&
-  a.date === b.date &&
-  a.venueId === b.venueId &&
-  a.raceNo === b.raceNo;
-
 const placeIn = <T>(order: readonly T[], value: T | null): number =>
   value === null ? order.length : order.indexOf(value);
 
@@ -119,3 +112,6 @@ export function inRaceOrder(a: Purchase, b: Purchase): number {
     placeIn(RACE_NUMBERS, a.raceNo) - placeIn(RACE_NUMBERS, b.raceNo)
   );
 }
+
+export const knownFieldSize = (ofRace: readonly Wager[]): FieldSize | null =>
+  ofRace.find(({ fieldSize }) => fieldSize)?.fieldSize ?? null;

@@ -5,7 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { LineSummary } from '@/components/ticket/LineSummary';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { MenuRow } from '@/components/ui/MenuRow';
+import { ticketsOfRace } from '@/domain/ledger';
 import { isProblem, type Line } from '@/domain/lines';
+import { knownFieldSize } from '@/domain/ticket';
+import { useLedgerAsOpened } from '@/hooks/useScreenState';
 import { useStores } from '@/hooks/useStores';
 import { changeDraft, useWagerTotals, type TicketForm } from '@/hooks/useTicketForm';
 import { useWording } from '@/hooks/useWording';
@@ -19,15 +22,17 @@ interface Props {
 export function LinesField({ form, suggestedLines = [] }: Props): ReactElement {
   const navigation = useNavigation();
   const { replies } = useStores();
+  const { tickets } = useLedgerAsOpened();
   const { t, problem } = useWording();
   const [betType, lines] = useWatch({ control: form.control, name: ['betType', 'lines'] });
   const totals = useWagerTotals(form);
 
   function openEditor(): void {
+    const draft = form.getValues();
     replies.expect('wager', (wager) => changeDraft(form, wager));
     navigation.navigate('Combinations', {
       betType,
-      fieldSize: form.getValues('fieldSize'),
+      fieldSize: knownFieldSize([draft, ...ticketsOfRace(tickets, draft)]),
       lines: totals ? lines : suggestedLines,
     });
   }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { BET_TYPES } from '../betTypes';
 import { combinationsOf, spreadStake, totalLines } from '../lines';
 import { formatPicks, parsePicks } from '../notation';

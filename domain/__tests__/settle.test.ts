@@ -38,6 +38,10 @@ describe('an ordinary race', () => {
     });
   });
 
+  it('takes a total of 0 as a loss, whatever the finish', () => {
+    expect(outcomeOf(settle(bet('exacta', '5-1'), finish('5-1-7'), 0))).toBe('miss');
+  });
+
   it('calls a hit that pays less than the stake a hit at a loss', () => {
     expect(outcomeOf(settle(bet('trifecta', '1357BOX'), finish('5-1-7', { pays: 900 })))).toBe(
       'hitAtLoss',

@@ -2,7 +2,7 @@ import { BET_RULES, type BetType } from '../betTypes';
 import { stakeField } from '../fields';
 import { everyNumber, expandPicks, strayNumber, type Bet } from '../expansion';
 import { isProblem, type Line, type LineProblem } from '../lines';
-import { ascending, toggled } from '../lists';
+import { ascending, oneTo, toggled } from '../lists';
 import { ALL, formatPicks, parsePicks, type Column, type Joint, type Selection } from '../notation';
 
 export const LINE_MODES = ['single', 'formation', 'box'] as const;
@@ -65,9 +65,9 @@ export const notationOf = (draft: LineDraft, betType: BetType): string =>
 export function withMode(draft: LineDraft, mode: LineMode, betType: BetType): LineDraft {
   if (mode === draft.mode) return draft;
   const blank = blankLine(mode, draft.stake);
-  if (draft.mode === 'box') return blank;
-  const columns = columnsOf(draft, betType);
-  if (mode === 'formation') return { ...draft, mode };
+  const shown = columnsOf(draft, betType);
+  const columns = draft.mode === 'box' ? oneTo(BET_RULES[betType].size).map(() => shown[0]) : shown;
+  if (mode === 'formation') return { ...draft, mode, columns, typed: null };
   if (mode === 'single')
     return { ...blank, columns: columns.map((c) => (isSingleNumber(c) ? c : [])) };
   const numbers = ascending(new Set(columns.flatMap((column) => (column === ALL ? [] : column))));

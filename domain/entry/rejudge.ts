@@ -2,9 +2,12 @@ import { LARGEST_FIELD } from '../race';
 import { needsFieldSizeToJudge, returnsKey, settleByResult } from '../settle';
 import type { TicketEntry } from '../ticket';
 
+const RACE_FIELDS = ['date', 'venueId', 'raceNo'] as const;
+
 /**
  * Carries a ticket's result over to its edited form. When the edit changes what the result
  * pays, the entry comes back pending with the old finish attached, for the bettor to confirm.
+ * A move to another race needs confirming too.
  */
 export function rejudge(
   original: TicketEntry,
@@ -23,7 +26,7 @@ export function rejudge(
   if (paysTheSame) {
     return {
       entry: { ...edited, ...settleByResult(edited, result, edited.payoutYen) },
-      needsConfirming: false,
+      needsConfirming: RACE_FIELDS.some((field) => edited[field] !== original[field]),
     };
   }
 

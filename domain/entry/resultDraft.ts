@@ -1,6 +1,7 @@
-import { ticketsIn, type Tickets } from '../ledger';
+import { ticketsOfRace, type Tickets } from '../ledger';
 import type { FieldSize, Finish } from '../race';
-import { isSameRace, type Ticket, type Wager } from '../ticket';
+import { settleByTotal } from '../settle';
+import { knownFieldSize, type Ticket, type Wager } from '../ticket';
 import { EMPTY_PODIUM, mayEndShort, placesOf, podiumOf, type Podium } from './podium';
 
 export const SHORTCUTS = ['lost', 'refunded', 'total'] as const;
@@ -33,15 +34,21 @@ const finishKey = ({ places, scratched }: Finish): string => JSON.stringify([pla
 const knownResult = (tickets: Tickets): Ticket['result'] =>
   tickets.find(({ result }) => result)?.result ?? null;
 
+const wasVoided = ({ status, result }: Ticket): boolean => status === 'refunded' && !result;
+
 /** The ticket, then the others that its result settles or, when it is corrected, judges again. */
-export function ticketsSettledWith(ticket: Ticket, ledger: Tickets): Ticket[] {
-  const others = ticketsIn(ledger, ticket.date).filter(
-    (other) => other.id !== ticket.id && isSameRace(ticket, other),
-  );
+export function ticketsSettledWith(edited: Ticket, ledger: Tickets): Ticket[] {
+  const ofRace = ticketsOfRace(ledger, edited);
+  const others = ofRace.filter(({ id }) => id !== edited.id);
+  // A ticket that is being moved here gives up its old finish for the one that this race has.
+  const joinsResult = others.length === ofRace.length && knownResult(others) !== null;
+  const ticket = joinsResult && edited.result ? { ...edited, ...settleByTotal(null) } : edited;
   const known = knownResult([ticket, ...others]);
-  const sharesResult = ({ result }: Ticket): boolean =>
-    !!known && !!result && finishKey(result) === finishKey(known);
-  return [ticket, ...others.filter((other) => other.status === 'pending' || sharesResult(other))];
+  const sharesFate = (other: Ticket): boolean =>
+    known && other.result
+      ? finishKey(other.result) === finishKey(known)
+      : wasVoided(ticket) && wasVoided(other);
+  return [ticket, ...others.filter((other) => other.status === 'pending' || sharesFate(other))];
 }
 
 export function withFieldSize(draft: ResultDraft, fieldSize: FieldSize | null): ResultDraft {
@@ -58,7 +65,7 @@ export function withFieldSize(draft: ResultDraft, fieldSize: FieldSize | null): 
 /** Starts from whatever the race's tickets already know. */
 export function startResultDraft(tickets: Tickets): ResultDraft {
   const known = knownResult(tickets);
-  const fieldSize = tickets.find((ticket) => ticket.fieldSize)?.fieldSize ?? null;
+  const fieldSize = knownFieldSize(tickets);
   const podium = known ? podiumOf(known.places) : EMPTY_PODIUM;
   const odds = tickets.flatMap((ticket) =>
     Object.entries(ticket.result?.odds ?? {}).map(

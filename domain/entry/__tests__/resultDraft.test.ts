@@ -1,4 +1,5 @@
 import { bet, finish, settle, ticket } from '../../__tests__/bets';
+import { settleAsRefund } from '../../settle';
 import { EMPTY_PODIUM, placesOf, podiumOf, withTappedBike } from '../podium';
 import { startResultDraft, ticketsSettledWith } from '../resultDraft';
 import { ruleOnRace } from '../ruling';
@@ -48,6 +49,23 @@ describe('the tickets that a result settles', () => {
   it('never include another ticket when the race number is missing', () => {
     const unnumbered = [ticket({ venueId: '31' }), ticket({ venueId: '31' })];
     expect(ticketsSettledWith(unnumbered[0], unnumbered)).toHaveLength(1);
+  });
+
+  it('include those of a race that was voided by mistake', () => {
+    const voided = ['1-2', '2-1'].map((picks) =>
+      bet('exacta', picks, { ...race, ...settleAsRefund(100) }),
+    );
+    const rulings = rule(ticketsSettledWith(voided[0], voided), '2-1-3', {
+      odds: { 'exacta:2-1': '900' },
+    });
+    expect(rulings.map((ruling) => ruling.settled.payoutYen)).toEqual([0, 900]);
+  });
+
+  it('judge a ticket that is moved to their race by their finish', () => {
+    const misfiled = settle(bet('exacta', '2-3', { ...race, raceNo: 6 }), finish('5-1-7'));
+    const other = settle(bet('exacta', '2-3', race), finish('2-3-4', { pays: 640 }));
+    const rulings = rule(ticketsSettledWith({ ...misfiled, ...race }, [misfiled, other]));
+    expect(rulings.map((ruling) => ruling.settled.payoutYen)).toEqual([640, 640]);
   });
 
   it('include those that share a result which is being corrected', () => {

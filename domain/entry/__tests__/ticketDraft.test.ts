@@ -110,6 +110,13 @@ describe('editing a ticket that has a result', () => {
     expect(edit(changes)).toMatchObject({ needsConfirming: true, entry: { payoutYen: null } });
   });
 
+  it.each([{ raceNo: 8 }, { venueId: '11' }, { date: '2027-01-14' }])(
+    'asks again after a move to %j',
+    (race) => {
+      expect(edit(race).needsConfirming).toBe(true);
+    },
+  );
+
   it("does not reuse one bet type's odds for another", () => {
     expect(edit({ betType: 'twoFrameExacta' }).entry.result.odds).toEqual({});
   });

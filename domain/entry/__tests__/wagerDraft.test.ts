@@ -50,3 +50,7 @@ it('ignores a blank line, and keeps the active one when another is removed', () 
   expect(checkWager(three)).toMatchObject({ problem: null, combinationCount: 3, stakeYen: 300 });
   expect(picksOf(type(withoutLine(three, 0), '6-7'))).toEqual(['3-45', '6-7']);
 });
+
+it('spreads a box into the formation of the same combinations', () => {
+  expect(picksOf(switchTo(type(blank('exacta'), '135BOX'), 'formation'))).toEqual(['135-135']);
+});

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { SAMPLE_SITES, sampleTickets } from '@/dev/sample/tickets';
 import { ticket } from '../../__tests__/bets';
 import { sumOf } from '../../lists';
