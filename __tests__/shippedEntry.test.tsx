@@ -19,12 +19,17 @@ jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 jest.setTimeout(120_000);
+jest.useFakeTimers({ now: new Date(2027, 0, 15, 20) });
 
 const [[Root]] = registerRootComponent.mock.calls;
-const tap = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
+
+async function tap(role, name) {
+  // Every simulated touch lands at the same point, so quick ones would be a double tap.
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: new Date(2027, 0, 15, 20) });
   await AsyncStorage.clear();
   render(<Root />);
   await tap('button', 'I am 20 or over');

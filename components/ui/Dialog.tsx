@@ -3,6 +3,7 @@ import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } f
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, LAYOUT, RADII } from '@/constants/theme';
 import { useWording } from '@/hooks/useWording';
+import { isStrayTap } from '@/utils/doubleTap';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -37,7 +38,7 @@ export function Dialog({ title, onClose, onShow, actions, children }: Props): Re
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => !actions}
-          onResponderRelease={onClose}
+          onResponderRelease={({ nativeEvent }) => isStrayTap('scrim', nativeEvent) || onClose()}
         />
         <View
           style={[

@@ -10,6 +10,8 @@ export interface TextFieldProps extends TextInputProps {
   labelPlace?: 'above' | 'beside' | 'hidden';
   /** The code of what is wrong with the text. */
   problem?: string | null;
+  /** Shown in place of the value while the field is not being typed in. */
+  restingValue?: string;
   ref?: Ref<TextInput>;
 }
 
@@ -17,6 +19,8 @@ export function TextField({
   label,
   labelPlace = 'above',
   problem,
+  value,
+  restingValue = value,
   style,
   onBlur,
   ...props
@@ -33,6 +37,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           aria-invalid={!!problem}
+          value={isFocused ? value : restingValue}
           keyboardAppearance="dark"
           inputAccessoryViewButtonLabel={wording.t('common.done')}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -9,11 +9,11 @@ const LONGEST_LARGE_TEXT = 7;
 
 interface Props extends TextFieldProps {
   value: string;
-  onChangeText: (text: string) => void;
   large?: boolean;
 }
 
-export function YenField({ value, onChangeText, large, ...props }: Props): ReactElement {
+/** Digits are grouped only once the field is left, since regrouping them would move the caret. */
+export function YenField({ value, large, ...props }: Props): ReactElement {
   const text = maskYen(value);
   const isLarge = large && text.length <= LONGEST_LARGE_TEXT;
   return (
@@ -22,8 +22,9 @@ export function YenField({ value, onChangeText, large, ...props }: Props): React
       inputMode="numeric"
       maxLength={LONGEST_TEXT}
 
-      value={text}
-      onChangeText={(typed) => onChangeText(maskYen(typed))}
+      value={value}
+      restingValue={text}
+
       style={[styles.amount, text === '' ? styles.blank : [styles.filled, isLarge && styles.large]]}
       {...props}
     />

@@ -26,22 +26,22 @@ beforeEach(() => {
 async function phoneWith(values) {
   const store = await openOn(memoryStorage(values));
   const backup = createBackupStore(folder, store);
-  async function useAfter(ms, records = true) {
+  async function visitAfter(ms, records = true) {
     jest.advanceTimersByTime(ms);
     if (records) await store.getState().commit(recordTicket(ticket()));
     await backup.getState().saveDailyCopy('gentle');
     return backup.getState().copies.map(({ ticketCount }) => ticketCount);
   }
-  return { store, backup, useAfter };
+  return { store, backup, visitAfter };
 }
 
 it('makes one copy a day at most, and only of a changed ledger', async () => {
-  const { useAfter } = await phoneWith(new Map());
-  expect(await useAfter(0, false)).toEqual([]);
-  expect(await useAfter(HOUR)).toEqual([1]);
-  expect(await useAfter(HOUR)).toEqual([1]);
-  expect(await useAfter(24 * HOUR, false)).toEqual([2, 1]);
-  expect(await useAfter(24 * HOUR, false)).toEqual([2, 1]);
+  const { visitAfter } = await phoneWith(new Map());
+  expect(await visitAfter(0, false)).toEqual([]);
+  expect(await visitAfter(HOUR)).toEqual([1]);
+  expect(await visitAfter(HOUR)).toEqual([1]);
+  expect(await visitAfter(24 * HOUR, false)).toEqual([2, 1]);
+  expect(await visitAfter(24 * HOUR, false)).toEqual([2, 1]);
 });
 
 it('finishes a copy without timers once the app is left', async () => {
@@ -58,13 +58,13 @@ it('finishes a copy without timers once the app is left', async () => {
 });
 
 it('offers the newest copy after a wipe, and never pushes the fullest out', async () => {
-  await (await phoneWith(await sampleDisk(90))).useAfter(0, false);
-  const { store, backup, useAfter } = await phoneWith(new Map());
+  await (await phoneWith(await sampleDisk(90))).visitAfter(0, false);
+  const { store, backup, visitAfter } = await phoneWith(new Map());
   files.set('unfinished', 'half a copy');
-  await useAfter(24 * HOUR, false);
+  await visitAfter(24 * HOUR, false);
   expect(copyToOffer(store.getState().ledger, backup.getState().copies).ticketCount).toBe(90);
-  for (let day = 0; day < 5; day++) await useAfter(24 * HOUR);
-  expect(await useAfter(24 * HOUR)).toEqual([6, 5, 4, 90]);
+  for (let day = 0; day < 5; day++) await visitAfter(24 * HOUR);
+  expect(await visitAfter(24 * HOUR)).toEqual([6, 5, 4, 90]);
 });
 
 it('keeps a whole copy before deleting everything, and does not take that for a wipe', async () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sampleTickets } from '@/dev/sample/tickets';
 import { memoryStorage } from '@/dev/standIns/memoryStorage';
 import { ticket } from '@/domain/__tests__/bets';
