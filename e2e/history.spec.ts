@@ -55,7 +55,7 @@ test('swiping deletes, and one undo brings back several whole tickets', async ({
   await app.tab('History');
   await app.press(/^Matsudo 7R/);
   await expect(app.field('Memo')).toHaveValue('本線');
-  await expect(app.text('¥100 at ¥15,360 per ¥100')).toBeVisible();
+  await expect(app.text('pays ¥15,360 per ¥100')).toBeVisible();
 });
 
 test('the edit form changes, copies and deletes a ticket', async ({ app }) => {

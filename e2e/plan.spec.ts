@@ -41,9 +41,7 @@ test('acceptance 12: on the trial, the matrix shows its figures', async ({ app }
 test('a subscriber sees streaks, past years and the rate with rebates', async ({ app }) => {
   await app.dev('entitlement', 'standard');
   await openReport(app, 'Habits');
-  await expect(app.find('button', /^1–2 losses/)).toContainText(
-    '2 tickets*Average stake ¥5,15076.8%',
-  );
+  await expect(app.find('button', /^1–2 losses/)).toContainText('2 tickets*Avg. stake ¥5,15076.8%');
   await app.tab('Venues');
   await app.select('Period', 'All time');
   await expect(app.find('button', /^Matsudo 2 tickets/)).toBeVisible();

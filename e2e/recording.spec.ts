@@ -84,6 +84,42 @@ test('a double tap saves once', async ({ app }) => {
   await app.shows({ Stake: '¥500' });
 });
 
+test('the second half of a double tap presses nothing on the next screen', async ({ app }) => {
+  await app.open();
+  await app.press('Add');
+  await app.press('Add combinations');
+  await app.field('Type the picks').fill('1-2-3');
+  await app.find('button', 'Done').dblclick();
+  await expect(app.find('button', 'Edit combinations 1 combo')).toBeVisible();
+  await app.find('button', 'Save').dblclick();
+  await expect(app.find('tab', 'Home')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('a tap on a carried-over chip keeps it, and a known race brings its field size', async ({
+  app,
+}) => {
+  await app.open({
+    settings: { lastEntry },
+    tickets: [ticket({ venueId: '31', raceNo: 7, fieldSize: 7 })],
+  });
+  await app.press('Add');
+  await app.choose('Night');
+  await expect(app.find('radio', 'Night')).toBeChecked();
+  await app.choose('Night');
+  await expect(app.find('radio', 'Night')).not.toBeChecked();
+  await app.choose('7R');
+  await app.press('Add combinations');
+  await expect(app.find('button', 'Field size: 7 bikes')).toBeVisible();
+});
+
+test("an amount's first digit can be corrected in place", async ({ app }) => {
+  await app.open();
+  await app.press('Add');
+  await app.field('Payout').pressSequentially('1760');
+  for (const key of ['Home', 'Delete', '2', 'Tab']) await app.page.keyboard.press(key);
+  await expect(app.field('Payout')).toHaveValue('¥2,760');
+});
+
 test('amounts are read as typed, and never repaired into another number', async ({ app }) => {
   await app.open();
   await app.press('Add');

@@ -19,7 +19,7 @@ import { useCommitOnce } from '@/hooks/useCommitOnce';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useStores } from '@/hooks/useStores';
 import { useWording } from '@/hooks/useWording';
-import { raceLabel } from '@/utils/labels';
+import { betLabel, raceLabel } from '@/utils/labels';
 import type { ScreenProps } from '../routes';
 
 export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): ReactElement {
@@ -43,8 +43,9 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
   const hasLines = tickets.some(({ lines }) => lines.length > 0);
   const isUndecided = savedAs ? !rulings[0].settled : settled.length === 0;
   const undecidedHint = t(ticket.lines.length > 0 ? 'result.needsFinish' : 'result.needsShortcut');
-  const obstacle = rulings.some(hasProblems)
-    ? t('result.needsFixing')
+  const faulty = rulings.find(hasProblems);
+  const obstacle = faulty
+    ? t('result.needsFixing', { bet: betLabel(faulty.ticket, wording) || t('ticket.unnamed') })
     : isUndecided
       ? undecidedHint
       : null;
@@ -62,10 +63,17 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
     navigation.pop(savedAs ? 2 : 1);
   }
 
-  const profitYen = inView.length === 0 ? null : sumOf(inView, (entry) => profitOf(entry) ?? 0);
+  const profitYen =
+    faulty || inView.length === 0 ? null : sumOf(inView, (entry) => profitOf(entry) ?? 0);
   return (
     <Screen>
-      <BackHeader title={t('result.title', { race: raceLabel(ticket, wording) })} />
+      <BackHeader
+        title={
+          ticket.venueId || ticket.raceNo
+            ? t('result.title', { race: raceLabel(ticket, wording) })
+            : t('result.enter')
+        }
+      />
       <Body>
         {hasLines && (
           <FinishCard

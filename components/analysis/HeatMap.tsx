@@ -13,8 +13,21 @@ import { useWording } from '@/hooks/useWording';
 import { HeatCell } from './HeatCell';
 
 const NAME_WIDTH = 82;
-const LEAST_CELL_WIDTH = 57;
+const CELL_WIDTH = { least: 57, most: 85 };
+const HEADING_SIZE = 11;
+const GAP = 3;
 const ROWS_A_HEADING = 10;
+
+/** Wide enough, within reason, that no heading breaks inside a word. */
+function cellWidthFor(headings: readonly string[]): number {
+  const ems = headings
+    .flatMap((heading) => heading.split(' '))
+    .map((word) => word.length * (/^[ -~]*$/.test(word) ? 0.7 : 1));
+  return Math.min(
+    CELL_WIDTH.most,
+    Math.max(CELL_WIDTH.least, Math.max(...ems) * HEADING_SIZE + GAP),
+  );
+}
 
 interface Props {
   matrix: Matrix;
@@ -29,7 +42,8 @@ export function HeatMap({ matrix, rowName, columnName, onOpen }: Props): ReactEl
   const [wantedPage, setWantedPage] = useState(0);
   const rows = useGradually(matrix.rows, ROWS_A_HEADING);
   const total = matrix.columns.length;
-  const pageCount = Math.ceil(total / Math.floor((useCardWidth() - NAME_WIDTH) / LEAST_CELL_WIDTH));
+  const cellWidth = cellWidthFor(matrix.columns.map(columnName));
+  const pageCount = Math.ceil(total / Math.floor((useCardWidth() - NAME_WIDTH) / cellWidth));
   const page = Math.min(wantedPage, pageCount - 1);
   const first = Math.ceil((page * total) / pageCount);
   const columns = matrix.columns
@@ -78,12 +92,10 @@ export function HeatMap({ matrix, rowName, columnName, onOpen }: Props): ReactEl
   );
 }
 
-const GAP = 3;
-
 const styles = StyleSheet.create({
   map: { gap: GAP },
   heading: { gap: GAP, paddingLeft: NAME_WIDTH + GAP, paddingTop: 4, alignItems: 'flex-end' },
   row: { gap: GAP, minHeight: LAYOUT.touchTarget },
   rowName: { width: NAME_WIDTH },
-  columnName: { flex: 1, fontSize: 11, lineHeight: 14 },
+  columnName: { flex: 1, fontSize: HEADING_SIZE, lineHeight: 14 },
 });

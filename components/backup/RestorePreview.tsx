@@ -10,6 +10,7 @@ import type { Sheet } from '@/domain/csv/sheet';
 import { useLedgerAsOpened } from '@/hooks/useScreenState';
 import { useWording } from '@/hooks/useWording';
 import { SheetSummary } from './SheetSummary';
+import { SheetTotals } from './SheetTotals';
 
 const MODES: readonly RestoreMode[] = ['merge', 'replace'];
 const BLANK_MEANINGS = ['miss', 'pending'] as const;
@@ -68,6 +69,7 @@ export function RestorePreview({ name, sheet: asRead, isBusy, onRestore }: Props
               : t('restore.replaceEffect', { n: ledger.tickets.length })}
           </AppText>
         </Card>
+        <SheetTotals tickets={sheet.tickets} />
       </Body>
       {!isBusy && (
         <Footer>

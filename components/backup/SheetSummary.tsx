@@ -1,11 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { TotalsCard } from '@/components/history/TotalsCard';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import type { Sheet } from '@/domain/csv/sheet';
-import { ALL_TIME } from '@/domain/dates';
-import { ticketCount, totalsOf } from '@/domain/reports/totals';
 import { useWording } from '@/hooks/useWording';
 
 export const SheetSummary = memo(function SheetSummary({
@@ -19,36 +16,22 @@ export const SheetSummary = memo(function SheetSummary({
   const { tickets, picksInMemoCount } = sheet;
   const dates = [...new Set(tickets.map((ticket) => ticket.date))].sort();
   return (
-    <>
-      <Card title={name}>
-        <AppText size="figure" bold>
-          {t('unit.tickets', { n: tickets.length })}
-        </AppText>
-        <AppText tone="secondary">
-          {t('unit.range', {
-            from: date(dates[0], 'numericDay'),
-            to: date(dates[dates.length - 1], 'numericDay'),
-          })}
-        </AppText>
-        {picksInMemoCount > 0 && (
-          <Notice
-            icon="information-circle-outline"
-            text={t('restore.picksInMemo', { n: picksInMemoCount })}
-          />
-        )}
-      </Card>
-      {[false, true].map((isAir) => {
-        const totals = totalsOf(tickets, { period: ALL_TIME, isAir });
-        return (
-          ticketCount(totals) > 0 && (
-            <TotalsCard
-              key={String(isAir)}
-              title={t(isAir ? 'restore.airTotals' : 'restore.realTotals')}
-              totals={totals}
-            />
-          )
-        );
-      })}
-    </>
+    <Card title={name}>
+      <AppText size="figure" bold>
+        {t('unit.tickets', { n: tickets.length })}
+      </AppText>
+      <AppText tone="secondary">
+        {t('unit.range', {
+          from: date(dates[0], 'numericDay'),
+          to: date(dates[dates.length - 1], 'numericDay'),
+        })}
+      </AppText>
+      {picksInMemoCount > 0 && (
+        <Notice
+          icon="information-circle-outline"
+          text={t('restore.picksInMemo', { n: picksInMemoCount })}
+        />
+      )}
+    </Card>
   );
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChipGroup, type ChipGroupProps } from '@/components/ui/ChipGroup';
 import type { Details } from '@/domain/entry/ticketDraft';
@@ -13,16 +13,17 @@ interface Props extends Omit<ChipGroupProps<Key>, 'value' | 'onChange'> {
   required?: boolean;
 }
 
-/** One of a ticket's details. Tapping the chosen chip again leaves it not entered. */
+/** One of a ticket's details. A second tap on a chip leaves the detail not entered. */
 export function DraftChips({ form, name, required, ...chips }: Props): ReactElement {
   const value = useWatch({ control: form.control, name });
-  return (
-    <ChipGroup
-      {...chips}
-      value={value}
-      onChange={(tapped) =>
-        changeDraft(form, { [name]: tapped === value && !required ? null : tapped })
-      }
-    />
-  );
+  // A carried-over value is often tapped out of habit, and that must not clear it.
+  const lastTapped = useRef<Key>(null);
+
+  function choose(tapped: Key): void {
+    const clears = !required && tapped === value && tapped === lastTapped.current;
+    lastTapped.current = tapped;
+    changeDraft(form, { [name]: clears ? null : tapped });
+  }
+
+  return <ChipGroup {...chips} value={value} onChange={choose} />;
 }

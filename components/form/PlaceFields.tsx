@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DateDialog } from '@/components/calendar/DateDialog';
 import { AppText } from '@/components/ui/AppText';
 import { Caption } from '@/components/ui/Caption';
@@ -17,6 +17,8 @@ import { useWording } from '@/hooks/useWording';
 import { joinPresent, keyLabel, optionsOf } from '@/utils/labels';
 import { VenueDialog } from './VenueDialog';
 import { YesterdayChip } from './YesterdayChip';
+
+const MOST_VENUES_BESIDE_LABEL = 3;
 
 interface Props {
   form: TicketForm;
@@ -79,21 +81,24 @@ export function PlaceFields({ form, onDatePicked, children }: Props): ReactEleme
         {children}
       </Row>
       <Row>
-        {venuesOfDay.length > 0 ? (
+        {venuesOfDay.length === 0 && (
+          <Caption style={styles.filling}>{t('form.onlyStakeNeeded')}</Caption>
+        )}
+        {venuesOfDay.length > 0 && (
           <>
-            <AppText size="caption" style={styles.venuesLabel}>
-              {venuesLabel}
-            </AppText>
-            <ChipGroup
-              layout="scroll"
-              label={venuesLabel}
-              options={optionsOf('venue', venuesOfDay, wording)}
-              value={venueId}
-              onChange={(id) => moveTo({ venueId: id })}
-            />
+            {venuesOfDay.length <= MOST_VENUES_BESIDE_LABEL && (
+              <AppText size="caption">{venuesLabel}</AppText>
+            )}
+            <View style={styles.filling}>
+              <ChipGroup
+                label={venuesLabel}
+                options={optionsOf('venue', venuesOfDay, wording)}
+                value={venueId}
+                chipStyle={styles.venueChip}
+                onChange={(id) => moveTo({ venueId: id })}
+              />
+            </View>
           </>
-        ) : (
-          <Caption style={styles.hint}>{t('form.onlyStakeNeeded')}</Caption>
         )}
         <YesterdayChip date={date} today={today} onChange={(day) => moveTo({ date: day })} />
       </Row>
@@ -119,6 +124,6 @@ export function PlaceFields({ form, onDatePicked, children }: Props): ReactEleme
 const styles = StyleSheet.create({
   venue: { flexGrow: 1, flexBasis: 145 },
   venueTexts: { flex: 1, columnGap: 5, rowGap: 0 },
-  venuesLabel: { flexShrink: 0 },
-  hint: { flex: 1 },
+  venueChip: { paddingHorizontal: 10 },
+  filling: { flex: 1 },
 });

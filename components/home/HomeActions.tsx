@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { PillActions } from '@/components/ui/PillActions';
 import type { Ticket } from '@/domain/ticket';
+import { useIsAir } from '@/hooks/useScreenState';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
 
@@ -11,12 +12,13 @@ export function HomeActions({
   oldestPending: Ticket | undefined;
 }): ReactElement {
   const navigation = useNavigation();
+  const isAir = useIsAir();
   const toast = useToast();
   const { t } = useWording();
 
   function openResults(): void {
     if (oldestPending) navigation.navigate('Result', { ticket: oldestPending });
-    else toast(t('home.nothingPending'));
+    else toast(t(isAir ? 'home.noAirPending' : 'home.nothingPending'));
   }
 
   return (

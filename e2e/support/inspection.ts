@@ -6,7 +6,9 @@ export function flawedTexts() {
   const scrollsSideways = (element) =>
     element &&
     (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
-  return [...document.querySelectorAll('[dir=auto]')]
+  return [
+    ...document.querySelectorAll('div[dir=auto], [role=heading][dir], input[inputmode=numeric]'),
+  ]
     .filter(
       (text) =>
         text.checkVisibility({ visibilityProperty: true }) && !text.closest('[aria-hidden=true]'),

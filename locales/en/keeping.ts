@@ -5,7 +5,7 @@ export const keeping: typeof japanese = {
     title: 'Backup and restore',
     onThisPhone: '{{n, grouped}} ticket{{n, s}} on this phone',
     exportHint:
-      'Your records exist only on this phone. Export a CSV now and then, in case you change or lose it. The file also opens in Excel.',
+      'Your records exist only on this phone. Export a CSV now and then, in case you change or lose it. It opens in Excel, and leaves out settings such as the budget.',
     export: 'Export CSV',
     exportFailed: 'The export failed. Check the phone’s free space.',
     restoreHint: 'or your own spreadsheet',
@@ -13,7 +13,7 @@ export const keeping: typeof japanese = {
     copies: 'Safety copies',
     copiesHint:
       'Kept on this phone once a day, and before a replace or delete-all. Tap one to restore it.',
-    noCopies: 'None yet. One is made once you record tickets.',
+    noCopies: 'None yet. One is made shortly after you record tickets.',
     copyOf: 'Safety copy of {{when}}',
     reason: {
       daily: 'daily',

@@ -48,8 +48,8 @@ export const reviewing: typeof japanese = {
     },
     fewMark: '*',
     fewNote: '* Fewer than {{n}} settled tickets: too few to mean much.',
-    averageStake: 'Average stake {{amount}}',
-    withoutRebate: '{{rate}} without',
+    averageStake: 'Avg. stake {{amount}}',
+    withoutRebate: '{{rate}} without rebate',
     firstCondition: 'First condition',
     secondCondition: 'Second condition',
     columnsShown: 'Columns {{from}}–{{to}} of {{total}}',
@@ -58,7 +58,7 @@ export const reviewing: typeof japanese = {
     venue: {
       title: 'Venues across the years',
       teaser: 'Each venue’s return rate in past years and over all time',
-      method: 'Payout ÷ stake at each venue. Pending tickets are only counted.',
+      method: 'Payout ÷ stake at each venue. Pending tickets add to the count only.',
     },
     betType: {
       title: 'By bet type',

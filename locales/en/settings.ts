@@ -34,7 +34,7 @@ export const settings: typeof japanese = {
     rebate: 'Rebate (0–20%)',
     rebateOf: '{{percent}}% rebate',
     remove: 'Remove this site',
-    removeHint: 'It is only no longer offered. Its tickets keep its name and rebate.',
+    removeHint: 'It just leaves the list of choices. Its tickets keep its name and rebate.',
   },
   help: {
     title: 'Help with gambling',

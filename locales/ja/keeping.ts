@@ -3,7 +3,7 @@ export const keeping = {
     title: 'バックアップと復元',
     onThisPhone: 'この端末の車券 {{n, grouped}}件',
     exportHint:
-      '記録はこの端末の中だけにあります。機種変更や紛失に備えて、ときどきCSVに書き出してください。Excelでも開けます。',
+      '記録はこの端末の中だけにあります。機種変更や紛失に備えて、ときどきCSVに書き出してください。Excelでも開けます。予算などの設定は含みません。',
     export: 'CSVに書き出す',
     exportFailed: '書き出せませんでした。端末の空き容量を確かめてください。',
     restoreHint: '自分の収支表も可',
@@ -11,10 +11,10 @@ export const keeping = {
     copies: '自動バックアップ',
     copiesHint:
       '1日1回と、置き換えや全削除の前に、端末の中へ保存します。タップすると復元できます。',
-    noCopies: 'まだありません。車券を記録すると作られます。',
+    noCopies: 'まだありません。車券を記録すると、少しあとに作られます。',
     copyOf: '{{when}} の自動バックアップ',
     reason: {
-      daily: '毎日の保存',
+      daily: '毎日の自動保存',
       replace: '置き換えの前',
       deleteAll: '全削除の前',
     },

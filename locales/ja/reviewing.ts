@@ -53,7 +53,7 @@ export const reviewing = {
   },
   report: {
     venue: {
-      title: '競輪場別・過去の年',
+      title: '競輪場別・期間指定',
       teaser: '過去の年や全期間の、競輪場ごとの回収率',
       method: '競輪場ごとの払戻÷購入です。結果待ちは件数にだけ数えます。',
     },
@@ -77,9 +77,9 @@ export const reviewing = {
       method: '車券の「詳細」のグレードで分けています。',
     },
     raceClass: {
-      title: '級班別',
+      title: 'クラス別',
       teaser: 'S級・A級・チャレンジ・ガールズの回収率',
-      method: '車券の「詳細」の級班で分けています。',
+      method: '車券の「詳細」のクラスで分けています。',
     },
     fieldSize: {
       title: '車立て別',
@@ -87,9 +87,9 @@ export const reviewing = {
       method: '車券に記録した車立てで分けています。',
     },
     meetDay: {
-      title: '開催日目別',
+      title: '日程別',
       teaser: '初日から最終日までの回収率',
-      method: '車券の「詳細」の開催日目で分けています。',
+      method: '車券の「詳細」の何日目かで分けています。',
     },
     site: {
       title: '購入サイト別',
