@@ -3,9 +3,10 @@ import { expect, test } from './support/test';
 import { LEDGERS, TOURS } from './support/tours';
 
 // With SCREENSHOTS set to a folder, every screen is also saved there, at SCREEN_WIDTH if given.
-const { SCREENSHOTS, SCREEN_WIDTH = 320 } = process.env;
+const SCREENSHOTS = process.env.SCREENSHOTS;
+const SCREEN_WIDTH = Number(process.env.SCREEN_WIDTH ?? 320);
 const DEV_STRIP_HEIGHT = 24;
-const size = { width: Number(SCREEN_WIDTH), height: Math.round(SCREEN_WIDTH * 2.05) };
+const size = { width: SCREEN_WIDTH, height: Math.round(SCREEN_WIDTH * 2.05) };
 
 for (const locale of ['ja-JP', 'en-US']) {
   test.describe(locale, () => {

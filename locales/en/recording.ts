@@ -89,7 +89,7 @@ export const recording: typeof japanese = {
     voidHint: 'Every ticket on this race is refunded.',
     endsShort: 'No other bike finished',
     tickets: '{{n}} ticket{{n, s}} on this race',
-    odds: '{{combination}} payout per ¥100',
+    odds: '{{combination}} payout\nper ¥100',
     refunds: '{{n}} combo{{n, s}} refunded: {{amount}}',
     shortcuts: 'Settle without the finish',
     overwrite: 'Overwrite the total',
