@@ -32,7 +32,7 @@ const SMOOTHING_PIXELS = 2;
 /** For each row of a glyph, the columns that hold ink. */
 type Shape = number[][];
 
-const shapeOf = (box: Box, { width, ink }: InkMap): Shape =>
+export const shapeOf = (box: Box, { width, ink }: InkMap): Shape =>
   Array.from({ length: heightOf(box) }, (_, y) =>
     Array.from({ length: widthOf(box) }, (_, x) => x).filter(
       (x) => ink[(box.top + y) * width + box.left + x] >= SOLID_INK,

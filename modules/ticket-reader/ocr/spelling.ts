@@ -3,7 +3,7 @@ import { boxAround, gapX, heightOf, widthOf, type Box } from '../geometry';
 import type { InkMap } from '../image/bitmap';
 import type { Glyph } from '../image/cells';
 import { median } from '../lists';
-import { digitsRuledOut } from './loops';
+import { digitsRuledOut } from './digitShapes';
 import { signOf } from './signs';
 
 /** What a glyph of a number tells by its shape alone. */

@@ -29,9 +29,9 @@ function wagerFor(
   });
   const total = sumOf(counts, (count) => count);
   const areSound = total > 0 && !counts.includes(0);
-  const matchCount = ofKind(group, 'count').every(({ value }) =>
-    [total, ...counts].includes(Number(value)),
-  );
+  const shownCounts = ofKind(group, 'count').map(({ value }) => Number(value));
+  const expectedCounts = shownCounts.length < counts.length ? [total] : [total, ...counts];
+  const matchCount = shownCounts.every((count) => expectedCounts.includes(count));
   const stake = readStake(group, picked, counts);
   const clash = areSound && stake.value !== null && !stake.fitsPicks;
   return {
