@@ -42,7 +42,7 @@ const headsTable = (headings: readonly Token[]): boolean =>
 function withRole(token: Token, label: Token | undefined): Token {
   const role = label?.kind === 'label' && ROLES[token.kind]?.find((name) => name === label.value);
   if (!role) return token;
-  if (token.kind === 'picks' && role !== 'result' && /[^\d,]/.test(token.value)) {
+  if (token.kind === 'picks' && role !== 'result' && /[^\d,.]/.test(token.value)) {
     return role === 'ignored' && label.line === token.line ? { ...token, kind: role } : token;
   }
   return { ...token, kind: role, isDoubtful: token.isDoubtful || label.isDoubtful };

@@ -32,6 +32,14 @@ it('reads a table by its headings, and leaves out the total', () => {
   ]);
 });
 
+it('takes no odds for picks', () => {
+  const screen = `
+    12/21 熊本 7R
+    式別   組番   オッズ   購入   払戻
+    2車単  1-3    76.6     300円  0円`;
+  expect(ticketsOn(screen)).toEqual(['2026-12-21 熊本 7R exacta 1-3 300 → 0']);
+});
+
 it('fills the cells that a table leaves empty from the row above', () => {
   const screen = `
     開催日  レース  式別   組番   購入   払戻
