@@ -2,6 +2,7 @@ import { BET_TYPES } from '../betTypes';
 import type { Period } from '../dates';
 import type { Ledger, Tickets } from '../ledger';
 import { ascending } from '../lists';
+import { STAKE_UNIT } from '../money';
 import { ANCHOR_POSITIONS, FIELD_SIZES, GRADES, MEET_DAYS, RACE_CLASSES, SESSIONS } from '../race';
 import type { Ticket } from '../ticket';
 import { TRACK_LENGTHS, VENUE_BY_ID, VENUES } from '../venues';
@@ -31,11 +32,16 @@ export const BANDS = {
   stakeSize: [100, 500, 1000, 2000, 5000, 10_000],
 } as const;
 
-function bandOf(floors: readonly number[], value: number): number | null {
-  let band = floors.length - 1;
-  while (band >= 0 && floors[band] > value) band--;
-  return band < 0 ? null : floors[band];
+/** The band of each whole number of steps up to the top band, so that a report only looks it up. */
+function bandTable(floors: readonly number[], step: number = 1): [table: Key[], top: number] {
+  const top = floors[floors.length - 1];
+  const bandAt = (steps: number): Key => floors.findLast((floor) => floor <= steps * step) ?? null;
+  return [Array.from({ length: top / step }, (_, steps) => bandAt(steps)), top];
 }
+
+const [STREAK_BANDS, TOP_STREAK] = bandTable(BANDS.streak);
+const [COUNT_BANDS, TOP_COUNT] = bandTable(BANDS.combinationCount);
+const [STAKE_BANDS, TOP_STAKE] = bandTable(BANDS.stakeSize, STAKE_UNIT);
 
 const by = (keys: readonly Key[], keyOf: KeyReader): Dimension => ({
   keys: () => keys,
@@ -59,16 +65,21 @@ const TABLE = {
     keys: () => BANDS.streak,
     reader: (tickets, period) => {
       const lossesBefore = lossCounter(tickets, period);
-      return (ticket) => bandOf(BANDS.streak, lossesBefore(ticket));
+      return (ticket) => {
+        const losses = lossesBefore(ticket);
+        return losses < TOP_STREAK ? STREAK_BANDS[losses] : TOP_STREAK;
+      };
     },
     alwaysKnown: true,
     realOnly: true,
   },
-  combinationCount: by(BANDS.combinationCount, (ticket) =>
-    bandOf(BANDS.combinationCount, ticket.combinationCount),
+  combinationCount: by(BANDS.combinationCount, ({ combinationCount }) =>
+    combinationCount < TOP_COUNT ? COUNT_BANDS[combinationCount] : TOP_COUNT,
   ),
   stakeSize: {
-    ...by(BANDS.stakeSize, (ticket) => bandOf(BANDS.stakeSize, ticket.stakeYen)),
+    ...by(BANDS.stakeSize, ({ stakeYen }) =>
+      stakeYen < TOP_STAKE ? STAKE_BANDS[stakeYen / STAKE_UNIT] : TOP_STAKE,
+    ),
     alwaysKnown: true,
   },
   anchorPosition: by(ANCHOR_POSITIONS, (ticket) => ticket.anchorPosition),

@@ -1,5 +1,5 @@
 import { DIMENSIONS, keysOf, type DimensionId, type Key, type ReportSource } from './dimensions';
-import { totalsBy, type Scope, type Totals } from './totals';
+import { addUp, noTotals, ticketCount, type Scope, type Totals } from './totals';
 
 export interface MatrixRow {
   key: Key;
@@ -18,22 +18,24 @@ export function matrix(
   down: DimensionId,
   across: DimensionId,
 ): Matrix {
-  const rowKeys = keysOf(down, source);
   const columnKeys = keysOf(across, source);
-  const rowStart = new Map(rowKeys.map((key, i) => [key, i * columnKeys.length]));
-  const columnIndex = new Map(columnKeys.map((key, i) => [key, i]));
+  const rows = new Map(
+    keysOf(down, source).map((key) => [
+      key,
+      new Map(columnKeys.map((column) => [column, noTotals()])),
+    ]),
+  );
   const rowOf = DIMENSIONS[down].reader(source.tickets, scope.period);
   const columnOf = DIMENSIONS[across].reader(source.tickets, scope.period);
-
-  const cells = totalsBy(
+  addUp(
     source.tickets,
     scope,
-    (ticket) => (rowStart.get(rowOf(ticket)) ?? 0) + (columnIndex.get(columnOf(ticket)) ?? 0),
+    (ticket) => rows.get(rowOf(ticket))?.get(columnOf(ticket)) ?? noTotals(),
   );
 
-  const grid = rowKeys.map((key, row) => ({
+  const grid = Array.from(rows, ([key, cells]) => ({
     key,
-    cells: columnKeys.map((_, column) => cells.get(row * columnKeys.length + column) ?? null),
+    cells: Array.from(cells.values(), (totals) => (ticketCount(totals) > 0 ? totals : null)),
   }));
   const isUsed = columnKeys.map((_, column) => grid.some((row) => row.cells[column]));
   return {

@@ -37,21 +37,17 @@ export const noTotals = (): Totals => ({
   pendingYen: 0,
 });
 
-/** The one loop behind every report. `keyOf` sees each ticket of the scope once, in ledger order. */
-export function totalsBy<K>(
+/** The one loop behind every report. `totalsFor` sees each ticket of the scope once, in ledger order. */
+export function addUp(
   tickets: Tickets,
   { period, isAir }: Scope,
-  keyOf: (ticket: Ticket) => K,
-): Map<K, Totals> {
-  const groups = new Map<K, Totals>();
+  totalsFor: (ticket: Ticket) => Totals,
+): void {
   const [start, end] = spanOf(tickets, period);
   for (let i = start; i < end; i++) {
     const ticket = tickets[i];
     if (ticket.isAir !== isAir) continue;
-    const key = keyOf(ticket);
-    let totals = groups.get(key);
-    if (!totals) groups.set(key, (totals = noTotals()));
-
+    const totals = totalsFor(ticket);
     const { stakeYen, payoutYen } = ticket;
     if (payoutYen === null) {
       totals.pendingCount++;
@@ -67,11 +63,28 @@ export function totalsBy<K>(
       if (payoutYen > (totals.biggestHit?.payoutYen ?? 0)) totals.biggestHit = ticket;
     } else if (ticket.status === 'refunded') totals.refundedCount++;
   }
+}
+
+export function totalsBy<K>(
+  tickets: Tickets,
+  scope: Scope,
+  keyOf: (ticket: Ticket) => K,
+): Map<K, Totals> {
+  const groups = new Map<K, Totals>();
+  addUp(tickets, scope, (ticket) => {
+    const key = keyOf(ticket);
+    let totals = groups.get(key);
+    if (!totals) groups.set(key, (totals = noTotals()));
+    return totals;
+  });
   return groups;
 }
 
-export const totalsOf = (tickets: Tickets, scope: Scope): Totals =>
-  totalsBy(tickets, scope, () => 0).get(0) ?? noTotals();
+export function totalsOf(tickets: Tickets, scope: Scope): Totals {
+  const totals = noTotals();
+  addUp(tickets, scope, () => totals);
+  return totals;
+}
 
 export const ticketCount = (totals: Totals): number => totals.decidedCount + totals.pendingCount;
 
