@@ -60,5 +60,3 @@ export function spreadStake(picks: readonly string[], bet: Bet, totalYen: Yen): 
   if (isProblem(least) || totalYen % least.stakeYen !== 0) return null;
   return withStake(totalYen / least.combinationCount);
 }
-
-export { expandPicks };

@@ -1,7 +1,11 @@
+import { readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import { createTabTicketReader } from '@/scripts/reader/tabTicketReader';
 
 test.use({ deviceScaleFactor: 2 });
+
+// The app's own font, so that the machine needs no Japanese one.
+const FONT = require.resolve('@expo-google-fonts/m-plus-1p/400Regular/MPLUS1p_400Regular.ttf');
 
 const card = (raceNo: number) => `
   <div style="margin: 70px 12px; padding: 12px; border-radius: 10px; background: #23262d">
@@ -12,9 +16,11 @@ test('a long scrolling screenshot gives each ticket once', async ({ page, contex
   const races = [1, 2, 3, 4, 5, 6, 7, 8, 9];
   const path = info.outputPath('long.jpg');
   await page.setContent(`
-    <body lang="ja" style="background: #000; color: #eee; font: 15px/1.7 sans-serif">
+    <style>@font-face { font-family: site; src: url(data:;base64,${readFileSync(FONT, 'base64')}) }</style>
+    <body lang="ja" style="background: #000; color: #eee; font: 15px/1.7 site">
       ${races.map(card).join('')}
     </body>`);
+  await page.evaluate(() => document.fonts.ready);
   await page.screenshot({ path, fullPage: true });
 
   const { rows } = await createTabTicketReader(context).read(path);

@@ -22,7 +22,8 @@ export const importing: typeof japanese = {
     fruitless: {
       noTickets: 'Image {{position}} shows no ticket, and is not counted.',
       notAnImage: 'File {{position}} is not an image, and is not counted.',
-      tooLarge: 'Image {{position}} is over the limit of 40 megapixels, and is not counted.',
+      tooLarge:
+        'Image {{position}} is over the limit of 40 megapixels or 32 MB, and is not counted.',
       readerFailed: 'Image {{position}} could not be read, and is not counted. Try it again.',
     },
     blocked: '{{n}} image{{n, s}} went unread, because this month’s limit is reached.',

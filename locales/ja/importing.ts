@@ -20,7 +20,7 @@ export const importing = {
     fruitless: {
       noTickets: '{{position}}枚目に車券は見つかりませんでした。枚数には数えません。',
       notAnImage: '{{position}}枚目は画像として開けませんでした。枚数には数えません。',
-      tooLarge: '{{position}}枚目は大きすぎます（4,000万画素まで）。枚数には数えません。',
+      tooLarge: '{{position}}枚目は大きすぎます（4,000万画素・32MBまで）。枚数には数えません。',
       readerFailed:
         '{{position}}枚目を読み取れませんでした。枚数には数えません。もう一度お試しください。',
     },

@@ -1,5 +1,6 @@
 import type { BetType } from '@/domain/betTypes';
-import { expandPicks, isProblem } from '@/domain/lines';
+import { expandPicks } from '@/domain/expansion';
+import { isProblem } from '@/domain/lines';
 import { sumOf } from '@/domain/lists';
 import { ALL } from '@/domain/notation';
 import { FIELD_SIZES, type FieldSize } from '@/domain/race';
