@@ -26,7 +26,7 @@ export function CumulativeChart({ points }: { points: readonly ProfitPoint[] }):
   const { x, y, path } = useMemo(() => {
     const amounts = [0].concat(points.map(({ profitYen }) => profitYen));
     const steps = thinnedIndexes(amounts, MOST_POINTS);
-    const x = scaleLinear([0, points.length], [MARGIN.left, width - DOT_RADIUS]).clamp(true);
+    const x = scaleLinear([0, points.length], [MARGIN.left, width - MARGIN.right]).clamp(true);
     const y = profitScale(
       steps.map((step) => amounts[step]),
       MARGIN.top,

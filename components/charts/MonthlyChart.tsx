@@ -29,7 +29,7 @@ export function MonthlyChart({ months }: { months: readonly ProfitPoint[] }): Re
   const shown = months.slice(0, months.length - page * MONTHS_A_PAGE).slice(-MONTHS_A_PAGE);
   const last = shown.length - 1;
 
-  const band = (width - MARGIN.left) / shown.length;
+  const band = (width - MARGIN.left - MARGIN.right) / shown.length;
   const barWidth = Math.min(WIDEST_BAR, band * 0.7);
   const middleOf = (i: number): number => MARGIN.left + (i + 0.5) * band;
   const y = profitScale(
@@ -38,7 +38,7 @@ export function MonthlyChart({ months }: { months: readonly ProfitPoint[] }): Re
     HEIGHT - MARGIN.bottom,
   );
   const xLabels = shown.flatMap(({ period }, i) =>
-    i % Math.ceil(LABEL_WIDTH / band) === 0
+    (last - i) % Math.ceil(LABEL_WIDTH / band) === 0
       ? { x: middleOf(i), text: wording.date(period, 'shortMonth'), anchor: 'middle' as const }
       : [],
   );

@@ -3,7 +3,7 @@ import { scaleLinear, type ScaleLinear } from 'd3-scale';
 export type Scale = ScaleLinear<number, number>;
 
 /** Room for the axes' labels. */
-export const MARGIN = { left: 46, top: 8, bottom: 22 };
+export const MARGIN = { left: 46, right: 6, top: 8, bottom: 22 };
 
 const SMALLEST_SPAN = 100;
 

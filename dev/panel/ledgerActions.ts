@@ -6,6 +6,9 @@ import { switches } from '../switches';
 
 const MOST_IN_SMALL_STORAGE = 10_000;
 
+/** A seed at which two years return about 75%. */
+const TYPICAL_LUCK = 6;
+
 async function erase(): Promise<void> {
   const keys = (await currentStorage().getAllKeys()).filter((key) => key.startsWith('rincho:'));
   if (keys.length > 0) await currentStorage().multiRemove(keys);
@@ -25,7 +28,7 @@ const load = (count: number, perDay: number, seed?: number) => async (): Promise
 };
 
 export const LEDGER_ACTIONS: Record<string, () => Promise<void>> = {
-  'two years': load(2200, 3),
+  'two years': load(2200, 3, TYPICAL_LUCK),
   '30,000 tickets': load(30_000, BUSY_DAY),
   '100,000 tickets': load(100_000, BUSY_DAY),
   erase,
