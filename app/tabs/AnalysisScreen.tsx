@@ -27,7 +27,6 @@ export function AnalysisScreen(): ReactElement {
         initialLayout={{ width }}
         navigationState={{ index, routes }}
         onIndexChange={setIndex}
-
         renderTabBar={({ navigationState }) => (
           <TopTabBar navigationState={navigationState} onChoose={setIndex} />
         )}

@@ -54,12 +54,7 @@ export function SiteDialog({ site, sites, onClose }: Props): ReactElement {
       onClose={onClose}
     >
       <TextField label={t('sites.name')} {...inputProps(nameInput)} />
-      <TextField
-        inputMode="decimal"
-
-        label={t('sites.rebate')}
-        {...inputProps(rebateInput)}
-      />
+      <TextField inputMode="decimal" label={t('sites.rebate')} {...inputProps(rebateInput)} />
       {site && (
         <>
           <Button

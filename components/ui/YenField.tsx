@@ -21,10 +21,8 @@ export function YenField({ value, large, ...props }: Props): ReactElement {
       labelPlace="beside"
       inputMode="numeric"
       maxLength={LONGEST_TEXT}
-
       value={value}
       restingValue={text}
-
       style={[styles.amount, text === '' ? styles.blank : [styles.filled, isLarge && styles.large]]}
       {...props}
     />
