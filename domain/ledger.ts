@@ -77,8 +77,6 @@ export const ticketsOfRace = (
 /** Enough to find a ticket without reading the whole ledger. */
 export type TicketRef = Pick<Ticket, 'id' | 'date'>;
 
-export const refOf = ({ id, date }: TicketRef): TicketRef => ({ id, date });
-
 export const findTicket = (tickets: Tickets, { id, date }: TicketRef): Ticket | undefined =>
   ticketsIn(tickets, date).find((ticket) => ticket.id === id);
 

@@ -27,6 +27,8 @@ export function HomeScreen(): ReactElement {
   const today = useToday();
   const { tickets, settings } = ledger;
   const month = { period: monthOf(today), isAir };
+  const totals = totalsOf(tickets, month);
+  const realTotals = isAir ? totalsOf(tickets, { ...month, isAir: false }) : totals;
   const pending = useMemo(() => pendingTickets(tickets, isAir), [tickets, isAir]);
   return (
     <Screen>
@@ -41,12 +43,9 @@ export function HomeScreen(): ReactElement {
       <Body>
         <MonthFigure days={dailyTotals(tickets, month)} today={today} isAir={isAir} />
         <HomeActions oldestPending={pending[0]} />
-        <TotalsCard totals={totalsOf(tickets, month)} />
+        <TotalsCard totals={totals} />
         {tickets.length === 0 && <FirstSteps ledger={ledger} />}
-        <BudgetCard
-          spentYen={spending(totalsOf(tickets, { ...month, isAir: false }))}
-          budgetYen={settings.monthlyBudgetYen}
-        />
+        <BudgetCard spentYen={spending(realTotals)} budgetYen={settings.monthlyBudgetYen} />
         {pending.length > 0 && <PendingCard tickets={pending} today={today} />}
       </Body>
     </Screen>

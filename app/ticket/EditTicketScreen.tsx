@@ -6,7 +6,6 @@ import { PillActions } from '@/components/ui/PillActions';
 import { reviseTickets } from '@/domain/edits';
 import { rejudge } from '@/domain/entry/rejudge';
 import { copiedDraft, draftOf } from '@/domain/entry/ticketDraft';
-import { refOf } from '@/domain/ledger';
 import type { TicketEntry } from '@/domain/ticket';
 import { useCommitOnce } from '@/hooks/useCommitOnce';
 import { useDeleteTicket } from '@/hooks/useDeleteTicket';
@@ -25,17 +24,14 @@ export function EditTicketScreen({ navigation, route }: ScreenProps<'EditTicket'
   const commitOnce = useCommitOnce();
   const deleteTicket = useDeleteTicket();
 
-  function openResult(edited: TicketEntry): void {
+  function openResult(rejudged: TicketEntry): void {
     replies.expect('revisionSaved', guard.release);
-    navigation.navigate('Result', {
-      ticket: { ...ticket, ...rejudge(ticket, edited).entry },
-      savedAs: refOf(ticket),
-    });
+    navigation.navigate('Result', { ticket: { ...ticket, ...rejudged }, savedAs: ticket });
   }
 
   async function save(edited: TicketEntry): Promise<void> {
     const { entry, needsConfirming } = rejudge(ticket, edited);
-    if (needsConfirming) openResult(edited);
+    if (needsConfirming) openResult(entry);
     else if (await commitOnce(reviseTickets([{ of: ticket, entry }]), t('common.saved')))
       guard.leave();
   }
@@ -50,7 +46,7 @@ export function EditTicketScreen({ navigation, route }: ScreenProps<'EditTicket'
         {
           icon: 'flag-outline',
           label: t(ticket.status === 'pending' ? 'result.enter' : 'result.correct'),
-          onPress: () => form.handleSubmit(openResult)(),
+          onPress: () => form.handleSubmit((edited) => openResult(rejudge(ticket, edited).entry))(),
         },
         {
           icon: 'copy-outline',

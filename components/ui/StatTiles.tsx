@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COLORS, RADII, type Tone } from '@/constants/theme';
+import { COLORS, RADII } from '@/constants/theme';
 import { useCardWidth } from '@/hooks/useCardWidth';
 import { figureWidth } from '@/utils/figureWidth';
 import { AppText } from './AppText';
@@ -13,7 +13,6 @@ const GAP = 6;
 export interface Stat {
   label: string;
   value: string;
-  tone?: Tone;
 }
 
 /** Three to a row, and fewer where the figures are long. */
@@ -22,7 +21,7 @@ export function StatTiles({ stats }: { stats: readonly Stat[] }): ReactElement {
   const size = stats.every(({ value }) => figureWidth(value, 'label') <= room) ? 'label' : 'body';
   return (
     <Row wrap style={styles.tiles}>
-      {stats.map(({ label, value, tone }) => (
+      {stats.map(({ label, value }) => (
         <View
           key={label}
           accessible
@@ -31,7 +30,7 @@ export function StatTiles({ stats }: { stats: readonly Stat[] }): ReactElement {
           style={styles.tile}
         >
           <Caption>{label}</Caption>
-          <AppText size={size} bold tone={tone}>
+          <AppText size={size} bold>
             {value}
           </AppText>
         </View>

@@ -1,5 +1,5 @@
 import { importTickets, type Edit, type Revision } from '../edits';
-import { refOf, ticketsIn, type Tickets } from '../ledger';
+import { ticketsIn, type Tickets } from '../ledger';
 import { combinationsOf } from '../lines';
 import type { Purchase, Ticket, TicketEntry } from '../ticket';
 import type { ImportRow } from './importRow';
@@ -56,7 +56,7 @@ export function saveReviewed(rows: readonly ReviewedRow[], siteId: string | null
   for (const { entry, settles, isChecked } of rows) {
     if (!entry || !isChecked) continue;
     const { status, payoutYen, hit } = entry;
-    if (settles) revisions.set(settles, { of: refOf(settles), entry: { status, payoutYen, hit } });
+    if (settles) revisions.set(settles, { of: settles, entry: { status, payoutYen, hit } });
     else entries.push({ ...entry, siteId: entry.siteId ?? siteId });
   }
   return importTickets(entries, [...revisions.values()]);
