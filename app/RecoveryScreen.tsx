@@ -14,6 +14,7 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { useStores } from '@/hooks/useStores';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
+import { joinPresent } from '@/utils/labels';
 
 export function RecoveryScreen(): ReactElement {
   const navigation = useNavigation();
@@ -56,11 +57,10 @@ export function RecoveryScreen(): ReactElement {
               <MenuRow
                 icon="medkit-outline"
                 label={t('recovery.fromCopy')}
-                detail={
-                  date(copy.savedAt, 'moment') +
-                  t('common.separator') +
-                  t('unit.tickets', { n: copy.ticketCount })
-                }
+                detail={joinPresent(
+                  [date(copy.savedAt, 'moment'), t('unit.tickets', { n: copy.ticketCount })],
+                  t('common.separator'),
+                )}
                 onPress={afterAsking(() => navigation.navigate('Restore', { copy }))}
               />
             )}

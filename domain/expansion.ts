@@ -1,6 +1,6 @@
 import { BET_RULES, type BetType } from './betTypes';
 import { bikesByNumber, OFFICIAL_FRAME_COUNT } from './frames';
-import { ascending, oneTo, permutations, product } from './lists';
+import { ascending, oneTo, permutations, product, runsOf } from './lists';
 import { ALL, parsePicks, type Column, type Selection } from './notation';
 import { FIELD_SIZES, type FieldSize } from './race';
 import { remembering } from './remembering';
@@ -67,11 +67,7 @@ export const everyNumber = (betType: BetType, fieldSize: FieldSize): number[] =>
 
 /** Columns joined by `=` may change places with each other. */
 function columnOrders<T>(columns: readonly T[], joints: Selection['joints']): T[][] {
-  const runs: T[][] = [];
-  columns.forEach((column, i) => {
-    if (joints[i - 1] === '=') runs[runs.length - 1].push(column);
-    else runs.push([column]);
-  });
+  const runs = runsOf(columns, (_run, _column, i) => joints[i - 1] === '=');
   return product(runs.map((run) => permutations(run))).map((order) => order.flat());
 }
 

@@ -1,7 +1,7 @@
 import { BET_RULES, type BetType } from './betTypes';
 import { bikesByNumber } from './frames';
 import { combinationId } from './expansion';
-import { oneTo, permutations, product } from './lists';
+import { areDistinct, oneTo, permutations, product } from './lists';
 import type { FieldSize, Finish } from './race';
 
 export type Verdict = 'hit' | 'miss' | 'refund';
@@ -46,9 +46,7 @@ export function judgeFor(
     bikes.filter((bike) => !race.scratched.includes(bike)),
   );
   const hasStarters = (numbers: readonly number[]): boolean =>
-    product(numbers.map((number) => starters[number - 1] ?? [])).some(
-      (bikes) => new Set(bikes).size === bikes.length,
-    );
+    product(numbers.map((number) => starters[number - 1] ?? [])).some(areDistinct);
 
   return (numbers) => {
     if (race.scratched.length > 0 && !hasStarters(numbers)) return 'refund';

@@ -13,6 +13,33 @@ export const sumOf = <T>(items: readonly T[], valueOf: (item: T) => number): num
 export const toggled = <T>(items: readonly T[], item: T): T[] =>
   items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 
+export const areDistinct = <T>(items: readonly T[]): boolean =>
+  new Set(items).size === items.length;
+
+/** 0 for no values, and the lower of two in the middle. */
+export const median = (values: readonly number[]): number =>
+  [...values].sort((a, b) => a - b)[(values.length - 1) >> 1] ?? 0;
+
+/** The first of the items with the lowest cost. */
+export function leastBy<T>(items: readonly T[], costOf: (item: T) => number): T | undefined {
+  const costs = items.map(costOf);
+  return items[costs.indexOf(Math.min(...costs))];
+}
+
+/** Cuts the items into runs, wherever an item does not continue the run before it. */
+export function runsOf<T>(
+  items: readonly T[],
+  continues: (run: readonly T[], item: T, index: number) => boolean,
+): T[][] {
+  const runs: T[][] = [];
+  for (const [index, item] of items.entries()) {
+    const run = runs[runs.length - 1];
+    if (run && continues(run, item, index)) run.push(item);
+    else runs.push([item]);
+  }
+  return runs;
+}
+
 export function groupBy<T, K>(items: readonly T[], keyOf: (item: T) => K): Map<K, T[]> {
   const groups = new Map<K, T[]>();
   for (const item of items) {

@@ -28,3 +28,7 @@ export interface Finish {
   places: readonly (readonly number[])[];
   scratched: readonly number[];
 }
+
+/** Whether the field has every bike that the finish names. An unknown field may be the largest. */
+export const fitsField = ({ places, scratched }: Finish, fieldSize: FieldSize | null): boolean =>
+  [...places.flat(), ...scratched].every((bike) => bike <= (fieldSize ?? LARGEST_FIELD));

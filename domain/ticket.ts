@@ -1,6 +1,7 @@
 import type { BetType } from './betTypes';
 import type { IsoDate, Timestamp } from './dates';
 import type { Line } from './lines';
+import { sumOf } from './lists';
 import type { Yen } from './money';
 import {
   RACE_NUMBERS,
@@ -100,6 +101,9 @@ export function outcomeOf({ status, hit, payoutYen, stakeYen }: TicketEntry): Ou
 
 export const profitOf = ({ payoutYen, stakeYen }: TicketEntry): Yen | null =>
   payoutYen === null ? null : payoutYen - stakeYen;
+
+export const settledProfitOf = (entries: readonly TicketEntry[]): Yen =>
+  sumOf(entries, (entry) => profitOf(entry) ?? 0);
 
 const placeIn = <T>(order: readonly T[], value: T | null): number =>
   value === null ? order.length : order.indexOf(value);

@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Edit } from '@/domain/edits';
 import { applyChange, EMPTY_LEDGER, type Ledger } from '@/domain/ledger';
+import { createQueue } from '@/domain/queue';
 import type { KeyValueStorage } from '@/services/storage';
 import { createLedgerWriter, type LedgerWriter } from './disk/ledgerWriter';
 import { readLedger, type Reading } from './disk/readLedger';
-import { createQueue } from './queue';
 import type { Watch } from './runJob';
 
 export interface LedgerState {

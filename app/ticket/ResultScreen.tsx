@@ -12,9 +12,8 @@ import { Screen } from '@/components/ui/Screen';
 import { reviseTickets } from '@/domain/edits';
 import { startResultDraft, ticketsSettledWith, type ResultDraft } from '@/domain/entry/resultDraft';
 import { hasProblems, ruleOnRace } from '@/domain/entry/ruling';
-import { sumOf } from '@/domain/lists';
 import { needsFieldSizeToJudge } from '@/domain/settle';
-import { profitOf } from '@/domain/ticket';
+import { settledProfitOf } from '@/domain/ticket';
 import { useCommitOnce } from '@/hooks/useCommitOnce';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useStores } from '@/hooks/useStores';
@@ -63,8 +62,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
     navigation.pop(savedAs ? 2 : 1);
   }
 
-  const profitYen =
-    faulty || inView.length === 0 ? null : sumOf(inView, (entry) => profitOf(entry) ?? 0);
+  const profitYen = faulty || inView.length === 0 ? null : settledProfitOf(inView);
   return (
     <Screen>
       <BackHeader

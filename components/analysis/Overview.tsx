@@ -9,6 +9,7 @@ import type { Tickets } from '@/domain/ledger';
 import { overview } from '@/domain/reports/timeline';
 import { ticketCount } from '@/domain/reports/totals';
 import { useWording } from '@/hooks/useWording';
+import { joinPresent } from '@/utils/labels';
 import { hitStats } from './hitStats';
 
 /** The all-time summary and its two charts. */
@@ -35,11 +36,10 @@ export function Overview({ tickets, isAir }: { tickets: Tickets; isAir: boolean 
       )}
       <AfterFirstPaint>
         <TotalsCard
-          title={
-            t('common.allTime') +
-            t('common.separator') +
-            t('unit.tickets', { n: ticketCount(totals) })
-          }
+          title={joinPresent(
+            [t('common.allTime'), t('unit.tickets', { n: ticketCount(totals) })],
+            t('common.separator'),
+          )}
           totals={totals}
           moreStats={hitStats(totals, wording)}
         />

@@ -12,7 +12,7 @@ import { COLORS } from '@/constants/theme';
 import { rebateReport } from '@/domain/reports/rebates';
 import { useWording } from '@/hooks/useWording';
 import { percent, yen } from '@/utils/format';
-import { countLabel, keyLabel } from '@/utils/labels';
+import { countLabel, joinPresent, keyLabel } from '@/utils/labels';
 import { MethodNote } from './MethodNote';
 import type { ReportProps } from './report';
 
@@ -49,9 +49,10 @@ export function RebateCard({ source, period, isAir }: ReportProps): ReactElement
             <View style={styles.name}>
               <AppText>{keyLabel('site', key, wording, source.sites)}</AppText>
               <Caption>
-                {countLabel(totals, wording) +
-                  t('common.separator') +
-                  t('sites.rebateOf', { percent: rebatePct })}
+                {joinPresent(
+                  [countLabel(totals, wording), t('sites.rebateOf', { percent: rebatePct })],
+                  t('common.separator'),
+                )}
               </Caption>
             </View>
             <View style={styles.rates}>

@@ -12,6 +12,7 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { useStores } from '@/hooks/useStores';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
+import { joinPresent } from '@/utils/labels';
 
 export function SafetyCopies({ disabled }: { disabled: boolean }): ReactElement {
   const navigation = useNavigation();
@@ -39,11 +40,10 @@ export function SafetyCopies({ disabled }: { disabled: boolean }): ReactElement 
           <Row key={copyName(copy)}>
             <MenuRow
               label={when}
-              detail={
-                t('unit.tickets', { n: copy.ticketCount }) +
-                t('common.separator') +
-                t(`backup.reason.${copy.reason}`)
-              }
+              detail={joinPresent(
+                [t('unit.tickets', { n: copy.ticketCount }), t(`backup.reason.${copy.reason}`)],
+                t('common.separator'),
+              )}
               disabled={disabled}
               style={styles.copy}
               onPress={() => navigation.navigate('Restore', { copy })}

@@ -9,10 +9,9 @@ import { Footer } from '@/components/ui/Footer';
 import { ProfitText } from '@/components/ui/ProfitText';
 import { Row } from '@/components/ui/Row';
 import { Select } from '@/components/ui/Select';
-import { sumOf } from '@/domain/lists';
 import { confirmedRow, type ImportRow } from '@/domain/scan/importRow';
 import { reviewRows, saveReviewed } from '@/domain/scan/review';
-import { profitOf } from '@/domain/ticket';
+import { settledProfitOf } from '@/domain/ticket';
 import { useCommitOnce } from '@/hooks/useCommitOnce';
 import { useLedgerAsOpened } from '@/hooks/useScreenState';
 import { useStores } from '@/hooks/useStores';
@@ -84,9 +83,7 @@ export function ImportReview({ readRows, onSaved, children }: Props): ReactEleme
       <Footer
         summary={{
           label: t('import.selectedProfit', { n: checked.length }),
-          figure: (
-            <ProfitText size="title" profitYen={sumOf(checked, (entry) => profitOf(entry) ?? 0)} />
-          ),
+          figure: <ProfitText size="title" profitYen={settledProfitOf(checked)} />,
         }}
       >
         <Button

@@ -1,4 +1,5 @@
 import { oddsField } from '../fields';
+import { areDistinct } from '../lists';
 import type { Yen } from '../money';
 import type { Finish } from '../race';
 import { splitPriced } from './picksCell';
@@ -15,8 +16,6 @@ const BIKES = /^[1-9]+$/;
 const compact = (text: string): string => text.normalize('NFKC').replace(/[\s[\],、]/g, '');
 
 const numbersIn = (text: string): number[] => (text.match(/\d/g) ?? []).map(Number);
-
-const areDistinct = (bikes: readonly number[]): boolean => new Set(bikes).size === bikes.length;
 
 /** `[1=5-8]` is a dead heat for first. The brackets keep Excel from taking `5-1-7` for a date. */
 export const formatPlaces = (places: Finish['places']): string =>

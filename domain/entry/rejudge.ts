@@ -1,5 +1,5 @@
-import { LARGEST_FIELD } from '../race';
-import { needsFieldSizeToJudge, returnsKey, settleByResult } from '../settle';
+import { fitsField } from '../race';
+import { needsFieldSizeToJudge, returnsKey, settleByResult, settleByTotal } from '../settle';
 import type { TicketEntry } from '../ticket';
 
 const RACE_FIELDS = ['date', 'venueId', 'raceNo'] as const;
@@ -18,10 +18,9 @@ export function rejudge(
     return { entry: edited, needsConfirming: false };
   }
 
-  const bikes = [...result.places.flat(), ...result.scratched];
   const paysTheSame =
     !needsFieldSizeToJudge(edited) &&
-    bikes.every((bike) => bike <= (edited.fieldSize ?? LARGEST_FIELD)) &&
+    fitsField(result, edited.fieldSize) &&
     returnsKey(edited, result) === returnsKey(original, result);
   if (paysTheSame) {
     return {
@@ -32,13 +31,7 @@ export function rejudge(
 
   const odds = edited.betType === original.betType ? result.odds : {};
   return {
-    entry: {
-      ...edited,
-      status: 'pending',
-      payoutYen: null,
-      hit: false,
-      result: { ...result, odds },
-    },
+    entry: { ...edited, ...settleByTotal(null), result: { ...result, odds } },
     needsConfirming: true,
   };
 }

@@ -1,7 +1,7 @@
 import type { Timestamp } from '../dates';
 import { oddsField, payoutField } from '../fields';
 import { isProblem } from '../lines';
-import type { Finish } from '../race';
+import { fitsField, type Finish } from '../race';
 import {
   judgeTicket,
   needsFieldSizeToJudge,
@@ -46,14 +46,14 @@ function standingMethod(ticket: Ticket, finish: Finish | null): Method {
   return payoutYen === 0 ? as('lost') : asTotal;
 }
 
-function fieldSizeProblem(sized: Ticket, { places, scratched }: Finish): string | null {
+function fieldSizeProblem(sized: Ticket, finish: Finish): string | null {
   if (needsFieldSizeToJudge(sized)) return 'frameNeedsFieldSize';
   const totals = totalWager(sized);
   const fits =
     totals &&
     !isProblem(totals) &&
     totals.stakeYen === sized.stakeYen &&
-    [...places.flat(), ...scratched].every((bike) => !sized.fieldSize || bike <= sized.fieldSize);
+    fitsField(finish, sized.fieldSize);
   return fits ? null : 'doesNotFitField';
 }
 

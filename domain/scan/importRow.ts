@@ -6,7 +6,7 @@ import {
   type TicketDraft,
 } from '../entry/ticketDraft';
 import { isProblem, spreadStake, type Line } from '../lines';
-import { STAKE_UNIT } from '../money';
+import { isStake, STAKE_UNIT } from '../money';
 import type { TicketEntry } from '../ticket';
 import { SCANNED_FIELDS, type ScannedField, type ScannedRow } from './scannedRow';
 
@@ -44,9 +44,7 @@ function soundLines(row: ScannedRow, readLines: Line[]): Line[] | null {
     );
   }
   const totals = totalWager({ betType, fieldSize, lines: readLines });
-  const areStakes = readLines.every(
-    (line) => line.stakeYen > 0 && line.stakeYen % STAKE_UNIT === 0,
-  );
+  const areStakes = readLines.every((line) => isStake(line.stakeYen));
   return areStakes && totals && !isProblem(totals) && totals.stakeYen === stakeYen
     ? readLines
     : null;

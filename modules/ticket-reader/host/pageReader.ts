@@ -1,4 +1,5 @@
 import { localDate } from '@/domain/dates';
+import { createQueue } from '@/domain/queue';
 import type { ImageReading, ImageTicketReader } from '@/services/imageTicketReader';
 import { failedReading } from '../protocol';
 import { openPageSession, type PageLink, type PageSession } from './pageSession';
@@ -22,8 +23,8 @@ export interface PagePlatform {
 }
 
 export function createPageReader(platform: PagePlatform): ImageTicketReader {
+  const enqueue = createQueue();
   let session: PageSession | null = null;
-  let lastRead: Promise<unknown> = Promise.resolve();
   let idle: ReturnType<typeof setTimeout> | undefined;
 
   const release = (): void => session?.close();
@@ -60,11 +61,5 @@ export function createPageReader(platform: PagePlatform): ImageTicketReader {
     }
   }
 
-  return {
-    read(imageUri, signal) {
-      const reading = lastRead.then(() => readNow(imageUri, signal));
-      lastRead = reading;
-      return reading;
-    },
-  };
+  return { read: (imageUri, signal) => enqueue(() => readNow(imageUri, signal)) };
 }

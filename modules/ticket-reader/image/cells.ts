@@ -1,6 +1,5 @@
-import { groupBy } from '@/domain/lists';
+import { groupBy, runsOf } from '@/domain/lists';
 import { boxAround, gapX, gapY, heightOf, leftToRight, widthOf, type Box } from '../geometry';
-import { runsOf } from '../lists';
 import { SOLID_INK, type Bitmap, type InkMap } from './bitmap';
 import { extractInk, LONGEST_DASH } from './ink';
 import { boxOfPixels, forEachRegion } from './regions';

@@ -1,5 +1,5 @@
+import { median } from '@/domain/lists';
 import { heightOf, widthOf } from '../geometry';
-import { median } from '../lists';
 import { contrast, FULL_INK, type Bitmap, type InkMap } from './bitmap';
 import { forEachRegion, type Region } from './regions';
 import { NO_SURFACE, type SurfaceMap } from './surfaces';

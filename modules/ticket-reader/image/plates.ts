@@ -1,6 +1,5 @@
-import { groupBy } from '@/domain/lists';
+import { groupBy, median, runsOf } from '@/domain/lists';
 import { heightOf, widthOf } from '../geometry';
-import { median, runsOf } from '../lists';
 import type { Region } from './regions';
 
 const SMALLEST_PLATE = 26;

@@ -1,7 +1,6 @@
-import { groupBy } from '@/domain/lists';
+import { groupBy, leastBy } from '@/domain/lists';
 import { boxAround, type Box } from '../geometry';
 import type { Glyph } from '../image/cells';
-import { leastBy } from '../lists';
 import type { PlacedText } from '../placedText';
 import { FRAMINGS, type Framing, type Lens } from './lens';
 import { figuresOf, spell, withoutSigns } from './spelling';

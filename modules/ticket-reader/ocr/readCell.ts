@@ -1,6 +1,6 @@
+import { runsOf } from '@/domain/lists';
 import { boxAround, type Box } from '../geometry';
 import type { Cell, Glyph } from '../image/cells';
-import { runsOf } from '../lists';
 import type { PlacedText } from '../placedText';
 import { POOR_PAIRING_COST, type Pairing } from './align';
 import { FRAMINGS, type Lens } from './lens';

@@ -1,7 +1,7 @@
+import { median } from '@/domain/lists';
 import { centreY, heightOf, widthOf, type Box } from '../geometry';
 import { SOLID_INK, type InkMap } from '../image/bitmap';
 import { isBar, type Glyph } from '../image/cells';
-import { median } from '../lists';
 
 /** A part of a glyph's box, as shares of its width and height. */
 type Part = [left: number, top: number, right: number, bottom: number];

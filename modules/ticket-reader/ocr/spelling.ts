@@ -1,8 +1,7 @@
-import { sumOf } from '@/domain/lists';
+import { median, sumOf } from '@/domain/lists';
 import { boxAround, gapX, heightOf, widthOf, type Box } from '../geometry';
 import type { InkMap } from '../image/bitmap';
 import type { Glyph } from '../image/cells';
-import { median } from '../lists';
 import { digitsRuledOut } from './digitShapes';
 import { signOf } from './signs';
 

@@ -1,5 +1,5 @@
+import { leastBy } from '@/domain/lists';
 import type { Cell } from '../image/cells';
-import { leastBy } from '../lists';
 import { scanText } from '../parse/scan';
 import type { Kind } from '../parse/token';
 import { align, POOR_PAIRING_COST, type Pairing } from './align';

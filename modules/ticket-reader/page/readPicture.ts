@@ -1,6 +1,6 @@
+import { median } from '@/domain/lists';
 import { centreY, heightOf } from '../geometry';
 import { findCells, type Sheet } from '../image/cells';
-import { median } from '../lists';
 import type { Engine } from '../ocr/engine';
 import { readSheet } from '../ocr/readSheet';
 import type { PlacedText } from '../placedText';

@@ -1,5 +1,5 @@
+import { leastBy, runsOf } from '@/domain/lists';
 import { boxAround, centreX, gapX, gapY, heightOf } from '../geometry';
-import { leastBy, runsOf } from '../lists';
 import { readInContext } from './context';
 import { hasKind, ofKind, type Kind, type Role, type Token } from './token';
 

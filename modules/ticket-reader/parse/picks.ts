@@ -1,6 +1,6 @@
 import { BET_RULES, type BetType } from '@/domain/betTypes';
+import { runsOf } from '@/domain/lists';
 import { formatPicks, parsePicks } from '@/domain/notation';
-import { runsOf } from '../lists';
 import { ofKind, type Token } from './token';
 
 /** One line of a ticket: a single, a formation or a box. */

@@ -1,5 +1,5 @@
 import { sumOf } from '@/domain/lists';
-import { MAX_STAKE, STAKE_UNIT, type Yen } from '@/domain/money';
+import { isStake, type Yen } from '@/domain/money';
 import { parseYen } from '@/domain/parse/amount';
 import type { PickedLine } from './picks';
 import { hasKind, ofKind, type Finding, type Token } from './token';
@@ -12,9 +12,6 @@ export interface StakeReading extends Finding<Yen | null> {
   /** The tokens that it was read from. */
   sources: Token[];
 }
-
-const isStake = (yen: Yen | null): yen is Yen =>
-  yen !== null && yen > 0 && yen <= MAX_STAKE && yen % STAKE_UNIT === 0;
 
 const yenOf = (token: Token): Yen => parseYen(token.value) ?? NaN;
 

@@ -1,5 +1,5 @@
+import { median, runsOf } from '@/domain/lists';
 import { boxAround, centreY, gapX, heightOf, leftToRight, widthOf } from '../geometry';
-import { median, runsOf } from '../lists';
 import type { PlacedText } from '../placedText';
 import { isFragment } from './fragments';
 import { BREAK } from './patterns';
